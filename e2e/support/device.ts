@@ -1,0 +1,39 @@
+import type { JSHandle, Page } from '@playwright/test';
+
+import type { DeviceBridge, DeviceConditions, DeviceState } from '../../dev/browser/deviceBridge';
+import type { PushMessage } from '../../src/services/types';
+
+async function waitForDevice(page: Page): Promise<JSHandle<DeviceBridge>> {
+  return (await page.waitForFunction(() => window.device)) as JSHandle<DeviceBridge>;
+}
+
+function applyConditionsInPage(conditions: DeviceConditions): void {
+  window.initialDeviceConditions = { ...window.initialDeviceConditions, ...conditions };
+  window.device?.applyConditions(conditions);
+}
+
+/** Applies `conditions` to the open page and to each later load. */
+export async function setDeviceConditions(page: Page, conditions: DeviceConditions): Promise<void> {
+  await page.addInitScript(applyConditionsInPage, conditions);
+  await page.evaluate(applyConditionsInPage, conditions);
+}
+
+export async function getDeviceState(page: Page): Promise<DeviceState> {
+  const device = await waitForDevice(page);
+  return device.evaluate((bridge) => bridge.getState());
+}
+
+export async function setForeground(page: Page, isForeground: boolean): Promise<void> {
+  const device = await waitForDevice(page);
+  await device.evaluate((bridge, value) => bridge.setForeground(value), isForeground);
+}
+
+export async function receivePush(page: Page, message: PushMessage): Promise<void> {
+  const device = await waitForDevice(page);
+  await device.evaluate((bridge, value) => bridge.receivePush(value), message);
+}
+
+export async function tapPush(page: Page, message: PushMessage): Promise<void> {
+  const device = await waitForDevice(page);
+  await device.evaluate((bridge, value) => bridge.tapPush(value), message);
+}

@@ -1,0 +1,6 @@
+import type { Clock } from './types';
+
+export const clock: Clock = {
+  getWallTime: () => Date.now(),
+  getMonotonicTime: () => performance.now(),
+};

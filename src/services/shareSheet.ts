@@ -1,0 +1,7 @@
+import { shareAsync } from 'expo-sharing';
+
+import type { ShareSheet } from './types';
+
+export const shareSheet: ShareSheet = {
+  shareImage: (uri) => shareAsync(uri, { UTI: 'public.png' }),
+};
