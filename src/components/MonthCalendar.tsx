@@ -1,0 +1,77 @@
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { ar, Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
+
+import { getFontFamily } from '../config/typography';
+import { useLocale } from '../hooks/useLocale';
+import { useTheme } from '../hooks/useTheme';
+import { getMonth, toIsoDate } from '../utils/dates';
+
+// The `nu-latn` extension selects Western digits.
+const calendarLocales = { en: 'en-GB', ar: 'ar-EG-u-nu-latn' };
+registerTranslation(calendarLocales.en, enGB);
+registerTranslation(calendarLocales.ar, ar);
+
+const YEAR_RANGE = 5;
+
+interface MonthCalendarProps {
+  month: string;
+  maxMonth?: string;
+  onSelect: (month: string) => void;
+}
+
+/** A day calendar in which the pressed day selects its month. */
+export function MonthCalendar({ month, maxMonth, onSelect }: MonthCalendarProps) {
+  const { language } = useLocale();
+  const paperTheme = usePaperTheme();
+  const firstDay = parseISO(month);
+  const lastSelectableDay = maxMonth ? endOfMonth(parseISO(maxMonth)) : undefined;
+
+  return (
+    <ThemeProvider theme={paperTheme}>
+      <View style={styles.calendar}>
+        <Calendar
+          mode="single"
+          locale={calendarLocales[language]}
+          date={firstDay}
+          validRange={{ endDate: lastSelectableDay }}
+          startYear={firstDay.getFullYear() - YEAR_RANGE}
+          endYear={lastSelectableDay?.getFullYear() ?? firstDay.getFullYear() + YEAR_RANGE}
+          onChange={({ date }) => date && onSelect(getMonth(toIsoDate(date)))}
+        />
+      </View>
+    </ThemeProvider>
+  );
+}
+
+function usePaperTheme() {
+  const { colors, isDark } = useTheme();
+  const { script } = useLocale();
+  return useMemo(() => {
+    const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+    const font = { fontFamily: getFontFamily(script, 'medium'), letterSpacing: 0, fontSize: 15 };
+    return {
+      ...baseTheme,
+      fonts: configureFonts({ config: { ...font, fontWeight: 'normal', lineHeight: 22 } }),
+      colors: {
+        ...baseTheme.colors,
+        primary: colors.primary,
+        onPrimary: colors.onPrimary,
+        primaryContainer: colors.primaryTint,
+        onPrimaryContainer: colors.primary,
+        surface: colors.card,
+        onSurface: colors.text,
+        onSurfaceVariant: colors.textSecondary,
+        elevation: { ...baseTheme.colors.elevation, level3: colors.card },
+      },
+    };
+  }, [colors, isDark, script]);
+}
+
+const styles = StyleSheet.create({
+  // The calendar fills its parent. This fits its header and a month of six weeks.
+  calendar: { height: 424 },
+});

@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isConnectionError } from '../api/errors';
+import { spacing } from '../config/spacing';
+import { useDelayedFlag } from '../hooks/useDelayedFlag';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { EmptyState } from './EmptyState';
+import { LastUpdatedBanner, type StaleReason } from './LastUpdatedBanner';
+
+const SLOW_READ_MS = 3000;
+
+/** The part of a query result that decides what a screen shows. */
+export interface QueryResult<Data> {
+  data: Data | undefined;
+  dataUpdatedAt: number;
+  error: unknown;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+interface QueryStateProps<Data> {
+  query: QueryResult<Data>;
+  skeleton: ReactNode;
+  offlineMessage?: string;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders each state of a read. Cached data is never replaced by a skeleton or an error. */
+export function QueryState<Data>({
+  query,
+  skeleton,
+  offlineMessage,
+  children,
+}: QueryStateProps<Data>) {
+  const { t } = useTranslation();
+  const isOffline = !useIsOnline() || isConnectionError(query.error);
+  const isSlow = useDelayedFlag(query.isFetching, SLOW_READ_MS);
+  const retryAction = { label: t('common.tryAgain'), onPress: () => void query.refetch() };
+
+  if (query.data !== undefined) {
+    const reason = getStaleReason({ isOffline, hasFailed: Boolean(query.error), isSlow });
+    return (
+      <>
+        {reason && (
+          <LastUpdatedBanner
+            reason={reason}
+            updatedAt={query.dataUpdatedAt}
+            onRetry={retryAction.onPress}
+          />
+        )}
+        {children(query.data)}
+      </>
+    );
+  }
+  if (isOffline) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="warning"
+        title={t('common.noConnection')}
+        message={offlineMessage ?? t('common.nothingCached')}
+        action={retryAction}
+      />
+    );
+  }
+  if (query.error) {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('common.loadFailedTitle')}
+        message={t('common.loadFailedMessage')}
+        action={retryAction}
+      />
+    );
+  }
+  return (
+    <View accessible aria-busy aria-label={t('common.loading')} style={styles.skeleton}>
+      {skeleton}
+    </View>
+  );
+}
+
+function getStaleReason(state: {
+  isOffline: boolean;
+  hasFailed: boolean;
+  isSlow: boolean;
+}): StaleReason | null {
+  if (state.isOffline) return 'noConnection';
+  if (state.hasFailed) return 'refreshFailed';
+  return state.isSlow ? 'slowConnection' : null;
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md },
+});

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { useIsOnline } from './useIsOnline';
+import { useTheme } from './useTheme';
+
+export type RefreshHandler = () => Promise<unknown>;
+
+/** The `refreshControl` of a scroll view. It spins for a pull only, not for background refetches. */
+export function usePullToRefresh(onRefresh?: RefreshHandler) {
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+
+  const handleRefresh = () => {
+    setIsRefreshing(true);
+    void onRefresh().finally(() => setIsRefreshing(false));
+  };
+
+  return (
+    <RefreshControl
+      // An offline refetch stays pending until the device reconnects.
+      refreshing={isRefreshing && isOnline}
+      onRefresh={handleRefresh}
+      tintColor={colors.textSecondary}
+    />
+  );
+}
