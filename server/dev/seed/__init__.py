@@ -1,0 +1,5 @@
+from flask import Flask
+
+
+def seed_database(app: Flask) -> None:
+    pass

@@ -1,0 +1,3 @@
+from dev.wsgi import app
+
+celery_app = app.extensions["celery"]

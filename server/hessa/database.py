@@ -1,0 +1,89 @@
+"""The declarative base, the session and the transaction of a request or a job."""
+
+import logging
+from collections.abc import Callable, Sequence
+from datetime import datetime
+from typing import Any, ClassVar, get_args
+
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import (
+    ARRAY,
+    CheckConstraint,
+    ColumnElement,
+    DateTime,
+    Executable,
+    MetaData,
+    Row,
+    Text,
+    any_,
+    bindparam,
+    column,
+)
+from sqlalchemy.orm import DeclarativeBase, QueryableAttribute
+
+logger = logging.getLogger(__name__)
+
+AFTER_COMMIT_KEY = "after_commit_callbacks"
+MONTH_PATTERN = "^20[0-9]{2}-(0[1-9]|1[0-2])$"
+
+AnyRow = Row[*tuple[Any, ...]]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {datetime: DateTime(timezone=True), str: Text}
+
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def build_choice_constraint(column_name: str, literal_type: object) -> CheckConstraint:
+    return CheckConstraint(column(column_name).in_(get_args(literal_type)), name=column_name)
+
+
+def build_month_constraint(column_name: str) -> CheckConstraint:
+    return CheckConstraint(f"{column_name} ~ '{MONTH_PATTERN}'", name=column_name)
+
+
+def matches_any(attribute: QueryableAttribute[Any], parameter_name: str) -> ColumnElement[bool]:
+    """Like IN, with the list in one array parameter, so that the statement compiles only once."""
+    return attribute == any_(bindparam(parameter_name, type_=ARRAY(attribute.type)))
+
+
+def fetch_rows(statement: Executable, **parameters: object) -> Sequence[AnyRow]:
+    """Run a statement in the current transaction without the ORM's loading and autoflush.
+
+    Frequent requests pass a module-level statement with bound parameters, because building a
+    statement costs more than running it.
+    """
+    return db.session.connection().execute(statement, parameters).all()
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Defer a side effect until commit_transaction; a rollback discards it."""
+    db.session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
+
+
+def commit_transaction() -> None:
+    callbacks = db.session.info.pop(AFTER_COMMIT_KEY, [])
+    db.session.commit()
+    for callback in callbacks:
+        try:
+            callback()
+        except Exception:
+            # The data is committed, so the caller must still report success.
+            logger.exception("An after-commit callback failed")
+            db.session.rollback()
+
+
+def roll_back_transaction() -> None:
+    db.session.info.pop(AFTER_COMMIT_KEY, None)
+    db.session.rollback()

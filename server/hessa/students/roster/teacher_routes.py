@@ -1,0 +1,3 @@
+from hessa.auth.guards import create_teacher_blueprint
+
+blueprint = create_teacher_blueprint("roster")

@@ -1,0 +1,15 @@
+"""Runs Alembic on the engine of the current Flask application."""
+
+from alembic import context
+from flask import current_app
+
+from hessa.database import Base, db
+
+with db.engine.connect() as connection:
+    context.configure(
+        connection=connection,
+        target_metadata=Base.metadata,
+        **current_app.extensions["migrate"].configure_args,
+    )
+    with context.begin_transaction():
+        context.run_migrations()

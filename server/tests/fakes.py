@@ -1,0 +1,3 @@
+class RecordingPushSender:
+    def reset(self):
+        pass
