@@ -3,9 +3,10 @@
 import logging
 from collections.abc import Callable, Sequence
 from datetime import datetime
-from typing import Any, ClassVar, get_args
+from typing import Any, ClassVar, TypeVar, get_args
 
 from flask_sqlalchemy import SQLAlchemy
+from pydantic import BaseModel
 from sqlalchemy import (
     ARRAY,
     CheckConstraint,
@@ -26,6 +27,7 @@ logger = logging.getLogger(__name__)
 AFTER_COMMIT_KEY = "after_commit_callbacks"
 MONTH_PATTERN = "^20[0-9]{2}-(0[1-9]|1[0-2])$"
 
+ModelT = TypeVar("ModelT", bound=BaseModel)
 AnyRow = Row[*tuple[Any, ...]]
 
 
@@ -65,6 +67,19 @@ def fetch_rows(statement: Executable, **parameters: object) -> Sequence[AnyRow]:
     statement costs more than running it.
     """
     return db.session.connection().execute(statement, parameters).all()
+
+
+def get_columns(table_model: type[Base], schema: type[BaseModel]) -> list[ColumnElement[Any]]:
+    """Return the columns of table_model that have the names of the fields of schema."""
+    return [table_model.__table__.c[name] for name in schema.model_fields]
+
+
+def fetch_models(schema: type[ModelT], statement: Executable, **parameters: object) -> list[ModelT]:
+    """Like fetch_rows, with each row validated as schema."""
+    result = db.session.connection().execute(statement, parameters)
+    # pydantic reads a dict several times faster than it reads the attributes of a Row.
+    names = list(result.keys())
+    return [schema.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

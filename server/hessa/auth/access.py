@@ -67,8 +67,16 @@ class CurrentSession:
     def get_own_enrolment(self) -> Enrolment:
         """Return the one student of a student session."""
         self.require_role("student")
-        [student_id] = [*self.enrolments, *self.inactive_ids]
-        return self.get_enrolment(student_id)
+        [enrolment] = self.require_enrolments()
+        return enrolment
+
+    def require_enrolments(self) -> list[Enrolment]:
+        """Return the students that the session may see, of which there must be at least one."""
+        if self.enrolments:
+            return list(self.enrolments.values())
+        if self.inactive_ids:
+            raise InactiveStudentError(self.inactive_ids[0])
+        raise NotFoundError("A student linked to session", self.id)
 
     def require_role(self, role: Role) -> None:
         if self.role != role:

@@ -8,7 +8,7 @@ from uuid import UUID
 from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import bindparam, func, select, true, tuple_
 
-from hessa.database import fetch_rows, matches_any
+from hessa.database import fetch_models, fetch_rows, get_columns, matches_any
 from hessa.dates import get_month_range
 from hessa.grades.models import Grade, GradeKind
 from hessa.grades.schemas import GradeResponse, GradesQuery, StudentGradesResponse, TrendDirection
@@ -23,7 +23,7 @@ STEADY_MARGIN_PERCENT = 3
 SORT_KEY_ADAPTER = TypeAdapter(tuple[date, AwareDatetime, UUID])
 FIRST_PAGE_SORT_KEY = (date.max, datetime.max.replace(tzinfo=UTC), UUID(int=0))
 
-GRADE_COLUMNS = [Grade.__table__.c[name] for name in GradeResponse.model_fields]
+GRADE_COLUMNS = get_columns(Grade, GradeResponse)
 NEWEST_FIRST = (Grade.date.desc(), Grade.created_at.desc(), Grade.id.desc())
 FILTERS = (
     Grade.student_id == bindparam("student_id"),
@@ -108,5 +108,5 @@ def get_student_grades(student_id: UUID, query: GradesQuery) -> StudentGradesRes
 
 
 def find_latest_grades(student_ids: list[UUID]) -> dict[UUID, GradeResponse]:
-    rows = fetch_rows(SELECT_LATEST, student_ids=student_ids)
-    return {row.student_id: GradeResponse.model_validate(row) for row in rows}
+    grades = fetch_models(GradeResponse, SELECT_LATEST, student_ids=student_ids)
+    return {grade.student_id: grade for grade in grades}

@@ -19,6 +19,7 @@ class Teacher(Base):
     currency: Mapped[str]
     time_zone: Mapped[str]
     show_answer_keys: Mapped[bool]
+    last_receipt_number: Mapped[int] = mapped_column(default=0)
 
 
 class TeacherOwned(Base):

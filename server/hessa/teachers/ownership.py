@@ -67,10 +67,10 @@ def delete_owned(model: type[RecordT], teacher: Teacher, record_id: UUID) -> Rec
 
 
 def list_owned(
-    model: type[RecordT], teacher: Teacher, query: TeacherPageQuery
+    model: type[RecordT], teacher: Teacher, query: TeacherPageQuery, **filters: object
 ) -> dict[str, object]:
     """Return a page in id order. Each further field of query filters the column of its name."""
-    filters = query.model_dump(exclude={"cursor", "limit"}, exclude_none=True)
+    filters |= query.model_dump(exclude={"cursor", "limit"}, exclude_none=True)
     statement = select(model).filter_by(teacher_id=teacher.id, **filters)
     if query.cursor:
         statement = statement.where(model.id > decode_cursor(query.cursor, ID_ADAPTER))

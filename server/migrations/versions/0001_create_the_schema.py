@@ -10,6 +10,17 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "pending_pushes",
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("notification_id", "device_id", name=op.f("pk_pending_pushes")),
+    )
+    with op.batch_alter_table("pending_pushes", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_pending_pushes_due_at"), ["due_at"], unique=False)
+
+    op.create_table(
         "sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("role", sa.Text(), nullable=False),
@@ -33,9 +44,30 @@ def upgrade() -> None:
         sa.Column("currency", sa.Text(), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("show_answer_keys", sa.Boolean(), nullable=False),
+        sa.Column("last_receipt_number", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_teachers")),
         sa.UniqueConstraint("api_key_hash", name=op.f("uq_teachers_api_key_hash")),
     )
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("enabled_types", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("language IN ('ar', 'en')", name=op.f("ck_devices_language")),
+        sa.CheckConstraint("platform IN ('ios')", name=op.f("ck_devices_platform")),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_devices_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("token", name=op.f("uq_devices_token")),
+    )
+    with op.batch_alter_table("devices", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_devices_session_id"), ["session_id"], unique=False)
+
     op.create_table(
         "groups",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -66,6 +98,62 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_terms_teacher_id"), ["teacher_id"], unique=False)
 
     op.create_table(
+        "class_slots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("teacher_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("start_time", sa.Time(), nullable=False),
+        sa.Column("end_time", sa.Time(), nullable=False),
+        sa.CheckConstraint("start_time < end_time", name=op.f("ck_class_slots_time_order")),
+        sa.CheckConstraint("weekday BETWEEN 0 AND 6", name=op.f("ck_class_slots_weekday")),
+        sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_class_slots_group_id")),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"], ["teachers.id"], name=op.f("fk_class_slots_teacher_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_class_slots")),
+    )
+    with op.batch_alter_table("class_slots", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_class_slots_group_id"), ["group_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_class_slots_teacher_id"), ["teacher_id"], unique=False)
+
+    op.create_table(
+        "exams",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("teacher_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("opens_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("questions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("question_count", sa.Integer(), nullable=False),
+        sa.Column("max_score", sa.Numeric(precision=8, scale=2), nullable=False),
+        sa.Column("announced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("marking_email_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "duration_min > 0 AND max_score > 0", name=op.f("ck_exams_positive_values")
+        ),
+        sa.CheckConstraint("opens_at < closes_at", name=op.f("ck_exams_time_order")),
+        sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_exams_group_id")),
+        sa.ForeignKeyConstraint(["teacher_id"], ["teachers.id"], name=op.f("fk_exams_teacher_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_exams")),
+    )
+    with op.batch_alter_table("exams", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_exams_group_id_closes_at"), ["group_id", "closes_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_exams_teacher_id_id"), ["teacher_id", "id"], unique=False
+        )
+        batch_op.create_index(
+            "ix_exams_unannounced",
+            ["closes_at"],
+            unique=False,
+            postgresql_where=sa.text("announced_at IS NULL"),
+        )
+
+    op.create_table(
         "students",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("teacher_id", sa.Uuid(), nullable=False),
@@ -90,6 +178,145 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_students_group_id"), ["group_id"], unique=False)
         batch_op.create_index(
             batch_op.f("ix_students_teacher_id_id"), ["teacher_id", "id"], unique=False
+        )
+
+    op.create_table(
+        "attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("exam_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deadline", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("text_scores", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("score", sa.Numeric(precision=8, scale=2), nullable=True),
+        sa.CheckConstraint(
+            "(state IN ('submitted', 'graded')) = (received_at IS NOT NULL)",
+            name=op.f("ck_attempts_submission"),
+        ),
+        sa.CheckConstraint(
+            "state = 'expired' OR (state = 'graded') = (score IS NOT NULL)",
+            name=op.f("ck_attempts_score"),
+        ),
+        sa.CheckConstraint(
+            "state IN ('in_progress', 'submitted', 'graded', 'expired')",
+            name=op.f("ck_attempts_state"),
+        ),
+        sa.ForeignKeyConstraint(["exam_id"], ["exams.id"], name=op.f("fk_attempts_exam_id")),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["students.id"], name=op.f("fk_attempts_student_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attempts")),
+        sa.UniqueConstraint("student_id", "exam_id", name=op.f("uq_attempts_student_id_exam_id")),
+    )
+    with op.batch_alter_table("attempts", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_attempts_exam_id_id"), ["exam_id", "id"], unique=False)
+        batch_op.create_index(
+            "ix_attempts_unscored",
+            ["state", "deadline"],
+            unique=False,
+            postgresql_where=sa.text("score IS NULL"),
+        )
+
+    op.create_table(
+        "attendance_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("teacher_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("minutes_late", sa.Integer(), nullable=True),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_scanned", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "minutes_late IS NULL OR (status = 'late' AND minutes_late > 0)",
+            name=op.f("ck_attendance_records_minutes_late"),
+        ),
+        sa.CheckConstraint(
+            "status IN ('present', 'absent', 'late')", name=op.f("ck_attendance_records_status")
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["students.id"], name=op.f("fk_attendance_records_student_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"], ["teachers.id"], name=op.f("fk_attendance_records_teacher_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_records")),
+        sa.UniqueConstraint(
+            "student_id", "date", name=op.f("uq_attendance_records_student_id_date")
+        ),
+    )
+    with op.batch_alter_table("attendance_records", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_attendance_records_teacher_id_date_id"),
+            ["teacher_id", "date", "id"],
+            unique=False,
+        )
+
+    op.create_table(
+        "charges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("teacher_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("period", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.CheckConstraint(
+            "period ~ '^20[0-9]{2}-(0[1-9]|1[0-2])$'", name=op.f("ck_charges_period")
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["students.id"], name=op.f("fk_charges_student_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"], ["teachers.id"], name=op.f("fk_charges_teacher_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_charges")),
+    )
+    with op.batch_alter_table("charges", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_charges_student_id_period"), ["student_id", "period"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_charges_teacher_id_id"), ["teacher_id", "id"], unique=False
+        )
+
+    op.create_table(
+        "class_exceptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("teacher_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("slot_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("start_time", sa.Time(), nullable=True),
+        sa.Column("end_time", sa.Time(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "(type = 'cancelled' AND slot_id IS NOT NULL AND num_nulls(start_time, end_time) = 2) OR (type = 'makeup' AND slot_id IS NULL AND (start_time < end_time) IS TRUE)",
+            name=op.f("ck_class_exceptions_fields_of_type"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_class_exceptions_group_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["slot_id"], ["class_slots.id"], name=op.f("fk_class_exceptions_slot_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"], ["teachers.id"], name=op.f("fk_class_exceptions_teacher_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_class_exceptions")),
+        sa.UniqueConstraint("slot_id", "date", name=op.f("uq_class_exceptions_slot_id_date")),
+    )
+    with op.batch_alter_table("class_exceptions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_class_exceptions_group_id_date"), ["group_id", "date"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_class_exceptions_teacher_id_id"), ["teacher_id", "id"], unique=False
         )
 
     op.create_table(
@@ -141,6 +368,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("parent_read_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("student_read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("needs_push", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.CheckConstraint(
             "type IN ('attendance', 'grade', 'class_cancelled', 'new_exam')",
             name=op.f("ck_notifications_type"),
@@ -158,9 +386,52 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("notifications", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_notifications_created_at"),
+            ["created_at"],
+            unique=False,
+            postgresql_where=sa.text("needs_push"),
+        )
+        batch_op.create_index(
             batch_op.f("ix_notifications_student_id_created_at"),
             ["student_id", "created_at"],
             unique=False,
+        )
+
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("teacher_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("period", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("method", sa.Text(), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("receipt_no", sa.Text(), nullable=False),
+        sa.Column("is_void", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "method IN ('cash', 'transfer', 'other')", name=op.f("ck_payments_method")
+        ),
+        sa.CheckConstraint(
+            "period ~ '^20[0-9]{2}-(0[1-9]|1[0-2])$'", name=op.f("ck_payments_period")
+        ),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_payments_amount")),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["students.id"], name=op.f("fk_payments_student_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"], ["teachers.id"], name=op.f("fk_payments_teacher_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint(
+            "teacher_id", "receipt_no", name=op.f("uq_payments_teacher_id_receipt_no")
+        ),
+    )
+    with op.batch_alter_table("payments", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_payments_student_id_period"), ["student_id", "period"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_payments_teacher_id_id"), ["teacher_id", "id"], unique=False
         )
 
     op.create_table(
@@ -202,8 +473,16 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_session_links_student_id"))
 
     op.drop_table("session_links")
+    with op.batch_alter_table("payments", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_payments_teacher_id_id"))
+        batch_op.drop_index(batch_op.f("ix_payments_student_id_period"))
+
+    op.drop_table("payments")
     with op.batch_alter_table("notifications", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_notifications_student_id_created_at"))
+        batch_op.drop_index(
+            batch_op.f("ix_notifications_created_at"), postgresql_where=sa.text("needs_push")
+        )
 
     op.drop_table("notifications")
     with op.batch_alter_table("grades", schema=None) as batch_op:
@@ -211,15 +490,55 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_grades_student_id_date_created_at_id"))
 
     op.drop_table("grades")
+    with op.batch_alter_table("class_exceptions", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_class_exceptions_teacher_id_id"))
+        batch_op.drop_index(batch_op.f("ix_class_exceptions_group_id_date"))
+
+    op.drop_table("class_exceptions")
+    with op.batch_alter_table("charges", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_charges_teacher_id_id"))
+        batch_op.drop_index(batch_op.f("ix_charges_student_id_period"))
+
+    op.drop_table("charges")
+    with op.batch_alter_table("attendance_records", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_attendance_records_teacher_id_date_id"))
+
+    op.drop_table("attendance_records")
+    with op.batch_alter_table("attempts", schema=None) as batch_op:
+        batch_op.drop_index("ix_attempts_unscored", postgresql_where=sa.text("score IS NULL"))
+        batch_op.drop_index(batch_op.f("ix_attempts_exam_id_id"))
+
+    op.drop_table("attempts")
     with op.batch_alter_table("students", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_students_teacher_id_id"))
         batch_op.drop_index(batch_op.f("ix_students_group_id"))
 
     op.drop_table("students")
+    with op.batch_alter_table("exams", schema=None) as batch_op:
+        batch_op.drop_index(
+            "ix_exams_unannounced", postgresql_where=sa.text("announced_at IS NULL")
+        )
+        batch_op.drop_index(batch_op.f("ix_exams_teacher_id_id"))
+        batch_op.drop_index(batch_op.f("ix_exams_group_id_closes_at"))
+
+    op.drop_table("exams")
+    with op.batch_alter_table("class_slots", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_class_slots_teacher_id"))
+        batch_op.drop_index(batch_op.f("ix_class_slots_group_id"))
+
+    op.drop_table("class_slots")
     with op.batch_alter_table("terms", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_terms_teacher_id"))
 
     op.drop_table("terms")
     op.drop_table("groups")
+    with op.batch_alter_table("devices", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_devices_session_id"))
+
+    op.drop_table("devices")
     op.drop_table("teachers")
     op.drop_table("sessions")
+    with op.batch_alter_table("pending_pushes", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_pending_pushes_due_at"))
+
+    op.drop_table("pending_pushes")
