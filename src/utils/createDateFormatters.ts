@@ -6,7 +6,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
 import type { Language } from '../i18n';
-import { getMonth, getZonedDateTime, type Instant } from './dates';
+import { DAYS_PER_WEEK, getMonth, getZonedDateTime, type Instant } from './dates';
 
 const DATE_PATTERNS = {
   day: 'd',
@@ -17,7 +17,6 @@ const DATE_PATTERNS = {
   weekdayDayMonth: 'EEE d MMM',
   full: 'EEEE d MMMM',
 };
-const DAYS_PER_WEEK = 7;
 
 export type DateStyle = keyof typeof DATE_PATTERNS;
 export type InstantStyle = 'time' | 'date' | 'dateTime' | 'full';

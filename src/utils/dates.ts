@@ -2,9 +2,11 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfWeek } from 'date-fns/startOfWeek';
 
 /** Saturday, where Sunday is 0. */
 export const WEEK_STARTS_ON = 6;
+export const DAYS_PER_WEEK = 7;
 
 /** An ISO 8601 timestamp with an offset, or milliseconds since the Unix epoch. */
 export type Instant = string | number;
@@ -26,6 +28,10 @@ export function shiftMonth(month: string, monthCount: number): string {
 
 export function shiftDate(date: string, dayCount: number): string {
   return toIsoDate(addDays(parseISO(date), dayCount));
+}
+
+export function getWeekStart(date: string): string {
+  return toIsoDate(startOfWeek(parseISO(date), { weekStartsOn: WEEK_STARTS_ON }));
 }
 
 /** The `YYYY-MM-DD` date and `HH:mm` time of `instant` in `timeZone`, or in the device's zone. */

@@ -1,0 +1,26 @@
+import { expect, test } from './support/fixtures';
+import { openTab, signInAsParent } from './support/signIn';
+import { addLastMonthAttendance, createRecordWriter } from './support/studentRecords';
+
+test.beforeEach(async ({ page, teacher }) => {
+  const student = await teacher.createStudent();
+  await addLastMonthAttendance(createRecordWriter(teacher, student.id));
+  await signInAsParent(page, student);
+  await openTab(page, 'Attendance');
+});
+
+test('a month with 8 present, 1 late and 3 absent shows 75%', async ({ page }) => {
+  await page.getByRole('button', { name: 'Previous month' }).click();
+
+  await expect(page.getByLabel('Attendance 75%')).toHaveText('75%');
+});
+
+test('a day in the month picker opens its month', async ({ page }) => {
+  await page.getByRole('button', { name: /^\w+ \d{4}$/ }).click();
+  const picker = page.getByRole('dialog');
+
+  await picker.getByRole('button', { name: 'Previous' }).click();
+  await picker.getByText('15', { exact: true }).nth(1).click();
+
+  await expect(page.getByLabel('Attendance 75%')).toBeVisible();
+});
