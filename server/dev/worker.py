@@ -1,3 +1,5 @@
-from dev.wsgi import app
+"""The development entry of Celery: `celery -A dev.worker worker --beat`."""
 
-celery_app = app.extensions["celery"]
+from dev import wsgi
+
+app = wsgi.app.extensions["celery"]

@@ -2,7 +2,7 @@
 
 import datetime
 from dataclasses import dataclass
-from typing import ClassVar, Literal
+from typing import Any, ClassVar, Literal, get_args
 from uuid import UUID
 
 from pydantic import BaseModel
@@ -49,6 +49,13 @@ class NewExamParameters(BaseModel):
 NotificationParameters = (
     AttendanceParameters | GradeParameters | ClassCancelledParameters | NewExamParameters
 )
+MODELS_BY_TYPE: dict[NotificationType, type[NotificationParameters]] = {
+    model.type: model for model in get_args(NotificationParameters)
+}
+
+
+def parse_parameters(type_name: NotificationType, values: dict[str, Any]) -> NotificationParameters:
+    return MODELS_BY_TYPE[type_name].model_validate(values)
 
 
 @dataclass(frozen=True, slots=True)

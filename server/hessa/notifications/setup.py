@@ -1,10 +1,28 @@
 from flask import Flask
 
 from hessa.extensions import babel, socketio
+from hessa.notifications.event_bus import RedisEventBus
+from hessa.notifications.localization import select_request_language
 from hessa.notifications.push import PushSender
+from hessa.notifications.sockets import register_socket_handlers
+
+# A client sends only its token and `join`.
+MAX_SOCKET_MESSAGE_BYTES = 4096
 
 
 def init_notifications(app: Flask, push_sender: PushSender) -> None:
     app.extensions["push_sender"] = push_sender
-    babel.init_app(app)
-    socketio.init_app(app)
+    babel.init_app(app, locale_selector=select_request_language)
+    socketio.init_app(
+        app,
+        async_mode="gevent",
+        async_handlers=False,
+        client_manager=RedisEventBus(app.config["REDIS_URL"]),
+        # Long polling would need every request of a client to reach the same worker.
+        transports=["websocket"],
+        # The credential is a token in the handshake, never a cookie, so the origin proves nothing.
+        cors_allowed_origins="*",
+        cors_credentials=False,
+        max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
+    )
+    register_socket_handlers()
