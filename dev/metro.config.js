@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+const repositoryRoot = path.dirname(__dirname);
+
+config.watchFolders = ['src', 'assets', 'node_modules'].map((name) =>
+  path.join(repositoryRoot, name),
+);
+
+module.exports = config;

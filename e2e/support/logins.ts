@@ -1,0 +1,1 @@
+export { default as logins } from '../../dev/logins.json';

@@ -1,0 +1,33 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { queryKeys } from './queryKeys';
+import type { LinkedStudent, LinkedStudents } from './types';
+
+export async function addStudentToCache(queryClient: QueryClient, student: LinkedStudent) {
+  // A list that was requested before the student was linked would overwrite this one.
+  await queryClient.cancelQueries({ queryKey: queryKeys.students });
+  updateStudentList(queryClient, (items) => [
+    ...items.filter(({ id }) => id !== student.id),
+    student,
+  ]);
+  void queryClient.invalidateQueries({ queryKey: queryKeys.familyOverview });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.notifications });
+}
+
+export function removeStudentFromCache(queryClient: QueryClient, studentId: string) {
+  updateStudentList(queryClient, (items) => items.filter(({ id }) => id !== studentId));
+  queryClient.removeQueries({ queryKey: queryKeys.student(studentId) });
+  // These responses mix the records of every linked student.
+  void queryClient.resetQueries({ queryKey: queryKeys.familyOverview });
+  void queryClient.resetQueries({ queryKey: queryKeys.notifications });
+}
+
+function updateStudentList(
+  queryClient: QueryClient,
+  update: (items: LinkedStudent[]) => LinkedStudent[],
+) {
+  queryClient.setQueryData<LinkedStudents>(
+    queryKeys.students,
+    (list) => list && { ...list, items: update(list.items) },
+  );
+}

@@ -1,0 +1,42 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { removeStudentFromCache } from '../api/studentCache';
+import type { LinkedStudent } from '../api/types';
+import { useServices } from '../context/ServicesContext';
+import { useApi, useSignedInState } from '../context/SessionContext';
+
+/** Deletes the data of each student that leaves `students`, and reports a deactivated code. */
+export function useRemovedStudentCleanup(students: LinkedStudent[]): void {
+  const { t } = useTranslation();
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { dialogs, studentPhotos } = useServices();
+  const { inactiveStudentIds } = useSignedInState();
+  const previousStudents = useRef(students);
+
+  const cleanUpStudent = useEffectEvent(({ id, fullName, teacher }: LinkedStudent) => {
+    removeStudentFromCache(queryClient, id);
+    studentPhotos.remove(id).catch(console.warn);
+    if (!inactiveStudentIds.includes(id)) return;
+
+    // Without the unlink, reactivating the code would resume pushes for a hidden student.
+    api
+      .DELETE('/auth/children/{studentId}', { params: { path: { studentId: id } } })
+      .catch(() => undefined);
+    void dialogs.alert({
+      title: t('errors.inactive'),
+      message: t('children.inactiveMessage', { name: fullName, subject: teacher.subject }),
+      dismissLabel: t('common.close'),
+    });
+  });
+
+  useEffect(() => {
+    const removedStudents = previousStudents.current.filter(
+      (previous) => !students.some(({ id }) => id === previous.id),
+    );
+    previousStudents.current = students;
+    for (const student of removedStudents) cleanUpStudent(student);
+  }, [students]);
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import type { StudentSummary } from '../../api/types';
+import { spacing } from '../../config/spacing';
+import { useSession } from '../../context/SessionContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import type { RootStackParamList } from '../../navigation/types';
+import { getMonth } from '../../utils/dates';
+import { AttendanceHero } from './AttendanceHero';
+import { BalanceCard } from './BalanceCard';
+import { LatestGradeCard } from './LatestGradeCard';
+import { NextClassCard } from './NextClassCard';
+
+export function SummaryCards({ summary }: { summary: StudentSummary }) {
+  const navigation = useNavigation();
+  const { role } = useSession();
+  const isLargeText = useIsLargeText();
+  const { month, today, latestGrade, nextClass } = summary;
+
+  // A student has no tab for attendance, grades or fees. The monthly report shows all three.
+  const openRecords = (parentTab: RootStackParamList['Tabs'], reportMonth = month) =>
+    navigation.navigate(
+      'Tabs',
+      role === 'parent' ? parentTab : { screen: 'Report', params: { month: reportMonth } },
+    );
+
+  return (
+    <>
+      <AttendanceHero
+        summary={summary}
+        onPress={() => openRecords({ screen: 'Attendance', params: { month } })}
+      />
+      <View style={[styles.figures, !isLargeText && styles.sideBySide]}>
+        <LatestGradeCard
+          grade={latestGrade}
+          onPress={() =>
+            openRecords(
+              { screen: 'Grades', params: { kind: latestGrade?.kind } },
+              getMonth(latestGrade?.date ?? today),
+            )
+          }
+        />
+        <BalanceCard
+          balance={summary.balance}
+          onPress={() => openRecords({ screen: 'Fees', params: { month } })}
+        />
+      </View>
+      <NextClassCard
+        nextClass={nextClass}
+        today={today}
+        onPress={() =>
+          navigation.navigate('Tabs', {
+            screen: 'Schedule',
+            params: { date: nextClass?.date ?? today },
+          })
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { gap: spacing.md },
+  sideBySide: { flexDirection: 'row' },
+});

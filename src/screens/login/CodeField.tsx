@@ -1,0 +1,29 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { TextField } from '../../components/TextField';
+
+type CodeFieldProps = Omit<ComponentProps<typeof TextField>, 'label'>;
+
+export function CodeField(fieldProps: CodeFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('login.code')}
+      isLtr
+      keyboardType="ascii-capable"
+      autoCapitalize="characters"
+      autoCorrect={false}
+      autoComplete="off"
+      spellCheck={false}
+      returnKeyType="go"
+      inputStyle={styles.input}
+      {...fieldProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { letterSpacing: 2 },
+});

@@ -1,0 +1,99 @@
+import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Role } from '../../api/types';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { TextField } from '../../components/TextField';
+import { spacing } from '../../config/spacing';
+import { useServices } from '../../context/ServicesContext';
+import { type Credentials, useSignIn } from '../../hooks/useSignIn';
+import { CodeField } from './CodeField';
+import { useCredentialError } from './useCredentialError';
+
+const ROLES: Role[] = ['parent', 'student'];
+const DEFAULT_CALLING_CODE = '+20';
+/** Matches a number with its own calling code, after `+` or `00` in Western or Arabic digits. */
+const INTERNATIONAL_PREFIX = /\+|^\s*[0٠]{2}/;
+
+export function LoginForm({ form }: { form: UseFormReturn<Credentials> }) {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const signIn = useSignIn();
+  const getCredentialError = useCredentialError();
+  const { control, formState } = form;
+  const role = useWatch({ control, name: 'role' });
+
+  const submitForm = form.handleSubmit(async (credentials) => {
+    try {
+      await signIn(credentials);
+      haptics.playSuccess();
+    } catch (error) {
+      const { field, message } = getCredentialError(error);
+      form.setError(field, { message });
+      haptics.playError();
+    }
+  });
+
+  const changeRole = (nextRole: Role) => {
+    form.setValue('role', nextRole);
+    form.clearErrors();
+  };
+
+  return (
+    <View style={styles.form}>
+      <SegmentedControl
+        options={ROLES.map((value) => ({ value, label: t(`login.roles.${value}`) }))}
+        value={role}
+        onChange={changeRole}
+      />
+      {role === 'parent' && (
+        <Controller
+          control={control}
+          name="phone"
+          rules={{ required: t('login.phoneRequired') }}
+          render={({ field, fieldState }) => (
+            <TextField
+              ref={field.ref}
+              label={t('login.phone')}
+              prefix={INTERNATIONAL_PREFIX.test(field.value) ? undefined : DEFAULT_CALLING_CODE}
+              value={field.value}
+              onChangeText={field.onChange}
+              onSubmitEditing={() => form.setFocus('code')}
+              error={fieldState.error?.message}
+              isLtr
+              keyboardType="phone-pad"
+              autoComplete="tel"
+              returnKeyType="next"
+              submitBehavior="submit"
+            />
+          )}
+        />
+      )}
+      <Controller
+        control={control}
+        name="code"
+        rules={{ required: t('login.codeRequired') }}
+        render={({ field, fieldState }) => (
+          <CodeField
+            ref={field.ref}
+            value={field.value}
+            onChangeText={field.onChange}
+            onSubmitEditing={() => submitForm()}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      {formState.errors.root?.message && (
+        <Banner tone="danger" message={formState.errors.root.message} />
+      )}
+      <Button label={t('login.signIn')} onPress={submitForm} isLoading={formState.isSubmitting} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.lg },
+});
