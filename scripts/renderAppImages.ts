@@ -3,10 +3,12 @@ import { chromium } from '@playwright/test';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { findChromium } from '../e2e/support/chromium';
+
 const ICON_SIZE = 1024;
 
 async function renderAppImages(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({ viewport: { width: ICON_SIZE, height: ICON_SIZE } });
   await page.goto(pathToFileURL(path.resolve('assets/mark.svg')).href);
 

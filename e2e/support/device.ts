@@ -37,3 +37,9 @@ export async function tapPush(page: Page, message: PushMessage): Promise<void> {
   const device = await waitForDevice(page);
   await device.evaluate((bridge, value) => bridge.tapPush(value), message);
 }
+
+/** Waits until the app has opened a link, and returns the first one. */
+export async function waitForOpenedUrl(page: Page): Promise<string> {
+  const url = await page.waitForFunction(() => window.device?.getState().openedUrls[0]);
+  return String(await url.jsonValue());
+}

@@ -30,7 +30,7 @@ export function StudentCard({ student, attendanceCode }: StudentCardProps) {
 
   return (
     <LightTheme>
-      <Card style={styles.card}>
+      <Card testID="student-card" style={styles.card}>
         <HeroBackground style={styles.header}>
           <Avatar name={student.fullName} source={photoUri} size={72} />
           <View accessible style={styles.identity}>

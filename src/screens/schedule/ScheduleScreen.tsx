@@ -12,9 +12,8 @@ import { useCalendarSubscription } from '../../hooks/useCalendarSubscription';
 import { useFormat } from '../../hooks/useFormat';
 import { useStudentQuery } from '../../hooks/useStudentQuery';
 import type { AppRoute, TabParamList } from '../../navigation/types';
-import { getWeekStart, shiftDate } from '../../utils/dates';
+import { DAYS_PER_WEEK, getWeekStart, shiftDate } from '../../utils/dates';
 import { StudentTabHeader } from '../children/StudentTabHeader';
-import { DAYS_PER_WEEK } from './buildWeekColumns';
 import { ScheduleSkeleton } from './ScheduleSkeleton';
 import { ScheduleWeek } from './ScheduleWeek';
 

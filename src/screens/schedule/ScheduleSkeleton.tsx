@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ListSkeleton, Skeleton } from '../../components/Skeleton';
 import { radii, spacing } from '../../config/spacing';
-import { DAYS_PER_WEEK } from './buildWeekColumns';
+import { DAYS_PER_WEEK } from '../../utils/dates';
 
 export function ScheduleSkeleton() {
   return (

@@ -1,7 +1,5 @@
-import { shiftDate } from '../../utils/dates';
+import { DAYS_PER_WEEK, shiftDate } from '../../utils/dates';
 import type { ScheduledClass, ScheduledExam, WeekSchedule } from './types';
-
-export const DAYS_PER_WEEK = 7;
 
 export interface WeekColumn {
   date: string;

@@ -1,5 +1,5 @@
 import type { Schemas } from '../../api/types';
 
-export type WeekSchedule = Schemas['WeekSchedule'];
-export type ScheduledClass = WeekSchedule['classes'][number];
-export type ScheduledExam = WeekSchedule['exams'][number];
+export type WeekSchedule = Schemas['ScheduleResponse'];
+export type ScheduledClass = Schemas['DatedClass'];
+export type ScheduledExam = Schemas['ScheduledExam'];
