@@ -1,0 +1,47 @@
+import type { Clock } from '../../services/types';
+
+const FIRST_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+export interface RetryingTask {
+  /** Starts the task, or joins the run in progress. Never rejects. */
+  run(): Promise<void>;
+  /** Like `run`, but does nothing during the delay that follows a failure. */
+  runIfDue(): Promise<void>;
+}
+
+/** Runs `task` one call at a time, with exponential backoff after each rejection. */
+export function createRetryingTask(clock: Clock, task: () => Promise<void>): RetryingTask {
+  let currentRun: Promise<void> | null = null;
+  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  let retryTime = 0;
+
+  function resetBackoff(): void {
+    retryDelayMs = FIRST_RETRY_DELAY_MS;
+    retryTime = 0;
+  }
+
+  function extendBackoff(): void {
+    retryTime = clock.getMonotonicTime() + retryDelayMs;
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  function runOnce(): Promise<void> {
+    currentRun ??= task()
+      .then(resetBackoff, extendBackoff)
+      .finally(() => {
+        currentRun = null;
+      });
+    return currentRun;
+  }
+
+  return {
+    run() {
+      resetBackoff();
+      return runOnce();
+    },
+    async runIfDue() {
+      if (clock.getMonotonicTime() >= retryTime) await runOnce();
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getExamsQuery } from '../../api/exams/examQueries';
+import type { Exam } from '../../api/exams/types';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
+import { ListSkeleton, Skeleton } from '../../components/Skeleton';
+import { TabHeader } from '../../components/TabHeader';
+import { radii } from '../../config/spacing';
+import { useExamSync } from '../../context/ExamSyncContext';
+import { useSelectedStudent } from '../../context/StudentsContext';
+import { ExamList } from './ExamList';
+import { LocalAttemptCards } from './LocalAttemptCards';
+import { StartConfirmation } from './StartConfirmation';
+
+export function ExamsListScreen() {
+  const { t } = useTranslation();
+  const { requests } = useExamSync();
+  const query = useInfiniteQuery(getExamsQuery(requests, useSelectedStudent().id));
+  const [selectedExam, setSelectedExam] = useState<Exam | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
+
+  function confirmStart(exam: Exam): void {
+    setSelectedExam(exam);
+    setIsSheetOpen(true);
+  }
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return (
+    <Screen isScrollable={false} header={<TabHeader title={t('exams.title')} />}>
+      {query.data === undefined && <LocalAttemptCards />}
+      <QueryState query={query} skeleton={<ExamsSkeleton />}>
+        {({ pages }) => (
+          <ExamList
+            exams={pages.flatMap(({ items }) => items)}
+            onStart={confirmStart}
+            onRefresh={query.refetch}
+            onEndReached={loadNextPage}
+            isLoadingMore={query.isFetchingNextPage}
+          />
+        )}
+      </QueryState>
+      <Sheet
+        isOpen={isSheetOpen}
+        onClose={closeSheet}
+        title={t('exams.start.title', { title: selectedExam?.title })}
+      >
+        {selectedExam && <StartConfirmation exam={selectedExam} onClose={closeSheet} />}
+      </Sheet>
+    </Screen>
+  );
+}
+
+function ExamsSkeleton() {
+  return (
+    <>
+      <Skeleton width={88} height={16} />
+      <Skeleton height={176} radius={radii.card} />
+      <Skeleton width={88} height={16} />
+      <ListSkeleton hasLeading />
+    </>
+  );
+}

@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { isAnswered, type LocalAttempt } from '../../api/exams/localAttempt';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
+import { StackHeader } from '../../components/StackHeader';
+import { useExamSync } from '../../context/ExamSyncContext';
+import { useServices } from '../../context/ServicesContext';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { ExamTimer } from './ExamTimer';
+import { ExamWarning } from './ExamWarning';
+import { QuestionOverview } from './QuestionOverview';
+import { QuestionPage } from './QuestionPage';
+import { QuestionStrip } from './QuestionStrip';
+import { SubmitConfirmation } from './SubmitConfirmation';
+
+type SheetContent = 'overview' | 'submit';
+
+export function OpenAttempt({ attempt }: { attempt: LocalAttempt }) {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const examSync = useExamSync();
+  const answeredFlags = attempt.questions.map(({ id }) => isAnswered(attempt.answers[id]));
+  const [currentIndex, setCurrentIndex] = useState(Math.max(0, answeredFlags.indexOf(false)));
+  // The content outlasts `isOpen`, so that it does not change while the sheet closes.
+  const [sheet, setSheet] = useState({ isOpen: false, content: 'submit' as SheetContent });
+  const question = attempt.questions[currentIndex];
+  const isLastQuestion = currentIndex === attempt.questions.length - 1;
+  useKeepAwake();
+
+  function openSheet(content: SheetContent): void {
+    Keyboard.dismiss();
+    setSheet({ isOpen: true, content });
+  }
+
+  function closeSheet(): void {
+    setSheet({ ...sheet, isOpen: false });
+  }
+
+  function showQuestion(index: number): void {
+    closeSheet();
+    setCurrentIndex(index);
+  }
+
+  function submitAttempt(): void {
+    closeSheet();
+    haptics.playSuccess();
+    examSync.submitAttempt(attempt.id);
+  }
+
+  const footer = (
+    <>
+      <Button
+        variant="secondary"
+        label={t('exams.taking.previous')}
+        isDisabled={currentIndex === 0}
+        onPress={() => showQuestion(currentIndex - 1)}
+        style={styles.previousButton}
+      />
+      <Button
+        label={t(isLastQuestion ? 'exams.submit.confirm' : 'exams.taking.next')}
+        onPress={() => (isLastQuestion ? openSheet('submit') : showQuestion(currentIndex + 1))}
+        style={styles.nextButton}
+      />
+    </>
+  );
+
+  return (
+    <Screen isScrollable={false} header={<ExamHeader attempt={attempt} />} footer={footer}>
+      <ExamWarning deadline={attempt.deadline} />
+      <QuestionStrip
+        answeredFlags={answeredFlags}
+        currentIndex={currentIndex}
+        onSelect={showQuestion}
+        onShowAll={() => openSheet('overview')}
+      />
+      {question && <QuestionPage key={question.id} attempt={attempt} question={question} />}
+      <Sheet
+        isOpen={sheet.isOpen}
+        onClose={closeSheet}
+        title={t(sheet.content === 'submit' ? 'exams.submit.title' : 'exams.taking.allQuestions')}
+      >
+        {sheet.content === 'submit' ? (
+          <SubmitConfirmation
+            answeredFlags={answeredFlags}
+            onSubmit={submitAttempt}
+            onSelect={showQuestion}
+            onCancel={closeSheet}
+          />
+        ) : (
+          <QuestionOverview
+            answeredFlags={answeredFlags}
+            currentIndex={currentIndex}
+            onSelect={showQuestion}
+            onSubmit={() => openSheet('submit')}
+          />
+        )}
+      </Sheet>
+    </Screen>
+  );
+}
+
+function ExamHeader({ attempt }: { attempt: LocalAttempt }) {
+  const { t } = useTranslation();
+  const { dialogs } = useServices();
+  const navigation = useNavigation();
+
+  async function confirmLeaving(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: t('exams.taking.leaveTitle'),
+      message: t('exams.taking.leaveMessage'),
+      confirmLabel: t('exams.taking.leaveConfirm'),
+      cancelLabel: t('exams.taking.leaveCancel'),
+    });
+    // The deadline can pass while the dialog is open, and the result then replaces this screen.
+    if (isConfirmed && navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <StackHeader
+      title={attempt.title}
+      leading={
+        <IconButton
+          icon="close"
+          variant="plain"
+          accessibilityLabel={t('exams.taking.leave')}
+          onPress={confirmLeaving}
+        />
+      }
+      trailing={<ExamTimer deadline={attempt.deadline} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  previousButton: { flex: 1 },
+  nextButton: { flex: 2 },
+});
