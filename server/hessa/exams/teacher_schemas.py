@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, ValidationInfo, field_validator
+from pydantic import Field, ValidationInfo, field_validator, model_validator
 
 from hessa.exams.models import Answers
 from hessa.exams.questions import QuestionType
@@ -19,11 +19,17 @@ class QuestionRequest(RequestModel):
     id: UUID | None = Field(None, description="By default, derived from the exam and the order")
     type: QuestionType
     prompt: LongText
-    options: list[LongText] = Field([], max_length=MAX_OPTIONS, validate_default=True)
+    options: list[LongText] = Field([], max_length=MAX_OPTIONS)
     correct_options: list[int] = Field(
-        [], max_length=MAX_OPTIONS, validate_default=True, description="Indexes into options"
+        [], max_length=MAX_OPTIONS, description="Indexes into options"
     )
     points: Annotated[ScoreInput, Field(gt=0, le=MAX_POINTS)]
+
+    @model_validator(mode="before")
+    @classmethod
+    def add_omitted_lists(cls, body: object) -> object:
+        """Validate an omitted list as empty. validate_default would misspell its JSON path."""
+        return {"options": [], "correctOptions": [], **body} if isinstance(body, dict) else body
 
     @field_validator("options")
     @classmethod
