@@ -16,11 +16,13 @@ from sqlalchemy import (
     MetaData,
     Row,
     Text,
+    Uuid,
     any_,
     bindparam,
     column,
 )
 from sqlalchemy.orm import DeclarativeBase, QueryableAttribute
+from sqlalchemy.types import TypeEngine
 
 logger = logging.getLogger(__name__)
 
@@ -55,9 +57,11 @@ def build_month_constraint(column_name: str) -> CheckConstraint:
     return CheckConstraint(f"{column_name} ~ '{MONTH_PATTERN}'", name=column_name)
 
 
-def matches_any(attribute: QueryableAttribute[Any], parameter_name: str) -> ColumnElement[bool]:
+def matches_any(
+    attribute: QueryableAttribute[Any], parameter_name: str, item_type: type[TypeEngine[Any]] = Uuid
+) -> ColumnElement[bool]:
     """Like IN, with the list in one array parameter, so that the statement compiles only once."""
-    return attribute == any_(bindparam(parameter_name, type_=ARRAY(attribute.type)))
+    return attribute == any_(bindparam(parameter_name, type_=ARRAY(item_type)))
 
 
 def fetch_rows(statement: Executable, **parameters: object) -> Sequence[AnyRow]:

@@ -38,7 +38,8 @@ def build_component_schemas() -> dict[str, Any]:
     return dict(schema["$defs"])
 
 
-def process_specification(specification: dict[str, Any]) -> dict[str, Any]:
+def process_specification(specification: dict[str, Any] | str) -> dict[str, Any]:
+    assert isinstance(specification, dict), "SPEC_FORMAT must be json"
     specification["components"]["schemas"] = build_component_schemas()
     for operations in specification["paths"].values():
         for operation in operations.values():

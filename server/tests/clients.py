@@ -47,3 +47,11 @@ def log_in_student(app, student):
 def require_success(response):
     assert response.status_code < 300, response.text
     return response
+
+
+def list_routes(app):
+    return [
+        (method, rule.rule)
+        for rule in app.url_map.iter_rules()
+        for method in rule.methods - {"HEAD", "OPTIONS"}
+    ]

@@ -1,7 +1,10 @@
 """Records created through the Teacher API. Keywords and attributes are the JSON field names."""
 
+from io import BytesIO
 from types import SimpleNamespace
 from uuid import uuid4
+
+from PIL import Image
 
 from tests.clients import require_success
 
@@ -98,3 +101,14 @@ def create_makeup(teacher_client, student, **overrides):
         "endTime": "15:30",
     }
     return put_record(teacher_client, "class-exceptions", body | overrides)
+
+
+def encode_image(size=(100, 100), mode="RGB", image_format="JPEG", **options):
+    output = BytesIO()
+    Image.new(mode, size).save(output, image_format, **options)
+    return output.getvalue()
+
+
+def upload_photo(teacher_client, student, content):
+    form = {"file": (BytesIO(content), "photo.jpg")}
+    return teacher_client.put(f"/teacher/students/{student.id}/photo", data=form)

@@ -11,18 +11,19 @@ from hessa.students.enrolment import Enrolment
 from hessa.teachers.models import Teacher
 from hessa.teachers.service import authenticate_teacher
 
-session_auth = HTTPTokenAuth(security_scheme_name="SessionToken")
-teacher_auth = HTTPTokenAuth(security_scheme_name="TeacherApiKey")
 
-
-@session_auth.verify_token
 def verify_session_token(token: str | None) -> CurrentSession:
     return authenticate_session(token or "")
 
 
-@teacher_auth.verify_token
 def verify_api_key(api_key: str | None) -> Teacher:
     return authenticate_teacher(api_key or "", for_write=request.method != "GET")
+
+
+session_auth = HTTPTokenAuth(security_scheme_name="SessionToken")
+session_auth.verify_token(verify_session_token)
+teacher_auth = HTTPTokenAuth(security_scheme_name="TeacherApiKey")
+teacher_auth.verify_token(verify_api_key)
 
 
 def require_authentication(blueprint: APIBlueprint, auth: HTTPTokenAuth) -> APIBlueprint:

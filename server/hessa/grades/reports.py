@@ -6,7 +6,7 @@ from typing import get_args
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import bindparam, func, select, true, tuple_
+from sqlalchemy import Text, bindparam, func, select, true, tuple_
 
 from hessa.database import fetch_models, fetch_rows, get_columns, matches_any
 from hessa.dates import get_month_range
@@ -27,7 +27,7 @@ GRADE_COLUMNS = get_columns(Grade, GradeResponse)
 NEWEST_FIRST = (Grade.date.desc(), Grade.created_at.desc(), Grade.id.desc())
 FILTERS = (
     Grade.student_id == bindparam("student_id"),
-    matches_any(Grade.kind, "kinds"),
+    matches_any(Grade.kind, "kinds", Text),
     Grade.date.between(bindparam("first_date"), bindparam("last_date")),
 )
 

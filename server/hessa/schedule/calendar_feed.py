@@ -3,12 +3,13 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from flask_babel import force_locale, gettext
+from flask_babel import force_locale
 from icalendar import Calendar, Event
 
 from hessa.auth.access import CurrentSession, load_session
 from hessa.auth.tokens import decode_token, encode_token
 from hessa.dates import get_current_time, get_week_start
+from hessa.notifications.localization import gettext
 from hessa.schedule.reports import get_schedule
 from hessa.schedule.schemas import DatedClass, ScheduledExam
 from hessa.schedule.timetable import get_class_id
@@ -83,4 +84,4 @@ def render_feed(token: str) -> bytes:
     claims = decode_token("calendar", token)
     enrolment = load_session(UUID(claims["sub"])).get_enrolment(UUID(claims["student"]))
     with force_locale(claims["language"]):
-        return build_calendar(enrolment).to_ical()
+        return bytes(build_calendar(enrolment).to_ical())
