@@ -42,7 +42,16 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
     storageState: {
       cookies: [],
-      origins: [{ origin: appUrl, localStorage: [{ name: API_URL_STORAGE_KEY, value: apiUrl }] }],
+      origins: [
+        {
+          origin: appUrl,
+          localStorage: [
+            { name: API_URL_STORAGE_KEY, value: apiUrl },
+            // Otherwise the permission sheet covers Home after each sign-in.
+            { name: 'dev.pushPermission', value: 'granted' },
+          ],
+        },
+      ],
     },
   },
   webServer: [

@@ -4,6 +4,9 @@ import type { Role } from '../api/types';
 import { useServices } from '../context/ServicesContext';
 import { useApi, useSessionActions } from '../context/SessionContext';
 
+/** The server's limit on a phone or a code before normalisation. */
+export const MAX_CREDENTIAL_LENGTH = 100;
+
 export interface Credentials {
   role: Role;
   phone: string;

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
 
 import { endServerSession } from '../api/endServerSession';
+import { clearReadReceipts } from '../api/notifications/readReceipts';
 import { clearStoredQueryCache } from '../api/queryCache';
 import { useApiUrl, useServices } from '../context/ServicesContext';
 import type { SessionStore } from '../context/sessionStore';
@@ -32,6 +33,7 @@ export function useSignOutCleanup(store: SessionStore, isSignedOut: boolean): vo
     void Promise.allSettled([
       store.endCurrentSession().then(endServerSessions),
       clearStoredQueryCache(services.storage),
+      clearReadReceipts(services.storage),
       services.studentPhotos.clear(),
       services.temporaryFiles.clear(),
       services.push.unregister(),

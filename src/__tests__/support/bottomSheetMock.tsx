@@ -28,3 +28,7 @@ export function BottomSheetModal({ ref, onDismiss, children }: BottomSheetModalP
 export function BottomSheetModalProvider({ children }: { children: ReactNode }) {
   return children;
 }
+
+export function useBottomSheetModal() {
+  return { dismissAll() {} };
+}

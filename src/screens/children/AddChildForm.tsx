@@ -5,9 +5,9 @@ import { Button } from '../../components/Button';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useAddChild } from '../../hooks/useAddChild';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormat } from '../../hooks/useFormat';
 import { CodeField } from '../login/CodeField';
-import { useCredentialError } from '../login/useCredentialError';
 
 export function AddChildForm({ onAdded }: { onAdded: () => void }) {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function AddChildForm({ onAdded }: { onAdded: () => void }) {
   const { phone } = useSession();
   const { formatPhone } = useFormat();
   const addChild = useAddChild();
-  const getCredentialError = useCredentialError();
+  const getErrorMessage = useErrorMessage();
   const form = useForm({ defaultValues: { code: '' } });
   const { field, fieldState } = useController({
     control: form.control,
@@ -29,7 +29,7 @@ export function AddChildForm({ onAdded }: { onAdded: () => void }) {
       haptics.playSuccess();
       onAdded();
     } catch (error) {
-      form.setError('code', { message: getCredentialError(error).message });
+      form.setError('code', { message: getErrorMessage(error) });
       haptics.playError();
     }
   });

@@ -50,6 +50,7 @@ export function ChildSelectionList({ selectedStudentId, onSelect }: ChildSelecti
           trailing={<RowStatus isSelected={selectedStudentId === null} />}
           accessibilityState={{ selected: selectedStudentId === null }}
           onPress={chooseFamily}
+          testID="family-option"
         />
       )}
       {students.map((student) => (

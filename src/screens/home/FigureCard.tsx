@@ -7,7 +7,6 @@ import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import type { Tone } from '../../config/colors';
 import { spacing } from '../../config/spacing';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 interface FigureCardProps {
   icon: IconName;
@@ -19,9 +18,8 @@ interface FigureCardProps {
 }
 
 export function FigureCard({ icon, tone, title, caption, onPress, children }: FigureCardProps) {
-  const isLargeText = useIsLargeText();
   return (
-    <Card onPress={onPress} style={!isLargeText && styles.halfWidth}>
+    <Card onPress={onPress} style={styles.card}>
       <View style={styles.header}>
         <IconTile icon={icon} tone={tone} size={30} />
         <AppText variant="caption" color="textSecondary" style={styles.title}>
@@ -37,7 +35,7 @@ export function FigureCard({ icon, tone, title, caption, onPress, children }: Fi
 }
 
 const styles = StyleSheet.create({
-  halfWidth: { flex: 1 },
+  card: { flexGrow: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
   title: { flex: 1 },
 });

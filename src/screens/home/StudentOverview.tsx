@@ -29,18 +29,6 @@ export function StudentOverview() {
           <>
             {!isParent && <AvailableExamsCard summary={summary} />}
             <SummaryCards summary={summary} />
-            <RecentNotifications studentId={student.id} />
-            {isParent && (
-              <ListSection>
-                <ListRow
-                  title={t('home.monthlyReport')}
-                  subtitle={t('home.monthlyReportSubtitle')}
-                  leading={<IconTile icon="stats-chart" />}
-                  hasChevron
-                  onPress={() => navigation.navigate('MonthlyReport')}
-                />
-              </ListSection>
-            )}
           </>
         )}
       </QueryState>
@@ -51,6 +39,18 @@ export function StudentOverview() {
           label={t('home.contactTeacher')}
           onPress={() => navigation.navigate('Contact')}
         />
+      )}
+      {query.data && <RecentNotifications studentId={student.id} />}
+      {query.data && isParent && (
+        <ListSection>
+          <ListRow
+            title={t('home.monthlyReport')}
+            subtitle={t('home.monthlyReportSubtitle')}
+            leading={<IconTile icon="stats-chart" />}
+            hasChevron
+            onPress={() => navigation.navigate('MonthlyReport')}
+          />
+        </ListSection>
       )}
     </>
   );

@@ -12,11 +12,16 @@ import { BalanceCard } from './BalanceCard';
 import { LatestGradeCard } from './LatestGradeCard';
 import { NextClassCard } from './NextClassCard';
 
+/** The length of `99999.99`. A longer amount does not fit a half-width card. */
+const MAX_HALF_WIDTH_AMOUNT_LENGTH = 8;
+
 export function SummaryCards({ summary }: { summary: StudentSummary }) {
   const navigation = useNavigation();
   const { role } = useSession();
   const isLargeText = useIsLargeText();
-  const { month, today, latestGrade, nextClass } = summary;
+  const { month, today, latestGrade, balance, nextClass } = summary;
+  const amountLength = Math.max(balance.remaining.length, balance.credit.length);
+  const isSideBySide = !isLargeText && amountLength <= MAX_HALF_WIDTH_AMOUNT_LENGTH;
 
   // A student has no tab for attendance, grades or fees. The monthly report shows all three.
   const openRecords = (parentTab: RootStackParamList['Tabs'], reportMonth = month) =>
@@ -31,20 +36,24 @@ export function SummaryCards({ summary }: { summary: StudentSummary }) {
         summary={summary}
         onPress={() => openRecords({ screen: 'Attendance', params: { month } })}
       />
-      <View style={[styles.figures, !isLargeText && styles.sideBySide]}>
-        <LatestGradeCard
-          grade={latestGrade}
-          onPress={() =>
-            openRecords(
-              { screen: 'Grades', params: { kind: latestGrade?.kind } },
-              getMonth(latestGrade?.date ?? today),
-            )
-          }
-        />
-        <BalanceCard
-          balance={summary.balance}
-          onPress={() => openRecords({ screen: 'Fees', params: { month } })}
-        />
+      <View style={[styles.figures, isSideBySide && styles.sideBySide]}>
+        <View style={isSideBySide && styles.halfWidth}>
+          <LatestGradeCard
+            grade={latestGrade}
+            onPress={() =>
+              openRecords(
+                { screen: 'Grades', params: { kind: latestGrade?.kind } },
+                getMonth(latestGrade?.date ?? today),
+              )
+            }
+          />
+        </View>
+        <View style={isSideBySide && styles.halfWidth}>
+          <BalanceCard
+            balance={balance}
+            onPress={() => openRecords({ screen: 'Fees', params: { month } })}
+          />
+        </View>
       </View>
       <NextClassCard
         nextClass={nextClass}
@@ -63,4 +72,5 @@ export function SummaryCards({ summary }: { summary: StudentSummary }) {
 const styles = StyleSheet.create({
   figures: { gap: spacing.md },
   sideBySide: { flexDirection: 'row' },
+  halfWidth: { flex: 1 },
 });

@@ -13,7 +13,6 @@ export function SummarySkeleton() {
         <FigureSkeleton />
       </View>
       <ListSkeleton rowCount={1} hasLeading />
-      <ListSkeleton rowCount={2} hasLeading />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TextField } from '../../components/TextField';
+import { MAX_CREDENTIAL_LENGTH } from '../../hooks/useSignIn';
 
 type CodeFieldProps = Omit<ComponentProps<typeof TextField>, 'label'>;
 
@@ -12,6 +13,7 @@ export function CodeField(fieldProps: CodeFieldProps) {
     <TextField
       label={t('login.code')}
       isLtr
+      maxLength={MAX_CREDENTIAL_LENGTH}
       keyboardType="ascii-capable"
       autoCapitalize="characters"
       autoCorrect={false}

@@ -2,6 +2,7 @@ import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { hasErrorCode } from '../../api/errors';
 import type { Role } from '../../api/types';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -9,9 +10,9 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { spacing } from '../../config/spacing';
 import { useServices } from '../../context/ServicesContext';
-import { type Credentials, useSignIn } from '../../hooks/useSignIn';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { type Credentials, MAX_CREDENTIAL_LENGTH, useSignIn } from '../../hooks/useSignIn';
 import { CodeField } from './CodeField';
-import { useCredentialError } from './useCredentialError';
 
 const ROLES: Role[] = ['parent', 'student'];
 const DEFAULT_CALLING_CODE = '+20';
@@ -22,7 +23,7 @@ export function LoginForm({ form }: { form: UseFormReturn<Credentials> }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const signIn = useSignIn();
-  const getCredentialError = useCredentialError();
+  const getErrorMessage = useErrorMessage();
   const { control, formState } = form;
   const role = useWatch({ control, name: 'role' });
 
@@ -31,8 +32,8 @@ export function LoginForm({ form }: { form: UseFormReturn<Credentials> }) {
       await signIn(credentials);
       haptics.playSuccess();
     } catch (error) {
-      const { field, message } = getCredentialError(error);
-      form.setError(field, { message });
+      const fieldName = hasErrorCode(error, 'not_recognised') ? 'code' : 'root';
+      form.setError(fieldName, { message: getErrorMessage(error) });
       haptics.playError();
     }
   });
@@ -64,6 +65,7 @@ export function LoginForm({ form }: { form: UseFormReturn<Credentials> }) {
               onSubmitEditing={() => form.setFocus('code')}
               error={fieldState.error?.message}
               isLtr
+              maxLength={MAX_CREDENTIAL_LENGTH}
               keyboardType="phone-pad"
               autoComplete="tel"
               returnKeyType="next"

@@ -1,18 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
+import { clearStoredQueryCache } from '../../api/queryCache';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
 import { useHideSplashScreen } from '../../hooks/useHideSplashScreen';
-import { clearStoredQueryCache } from '../../api/queryCache';
 
 export function CrashScreen() {
   const { t } = useTranslation();
-  const { locale, storage } = useServices();
+  const { locale, network, storage } = useServices();
   useHideSplashScreen();
 
-  // A cached response that caused the error would cause it again after the restart.
-  const restartApp = () => clearStoredQueryCache(storage).finally(() => locale.reloadApp());
+  const restartApp = async () => {
+    // A cached response that caused the error would cause it again. Offline, the cache is all
+    // that the user has, so it stays.
+    if (network.isOnline()) await clearStoredQueryCache(storage).catch(console.warn);
+    await locale.reloadApp();
+  };
 
   return (
     <Screen>
