@@ -20,7 +20,7 @@ test('a day in the month picker opens its month', async ({ page }) => {
   const picker = page.getByRole('dialog');
 
   await picker.getByRole('button', { name: 'Previous' }).click();
-  await picker.getByText('15', { exact: true }).nth(1).click();
+  await picker.getByText('15', { exact: true }).click();
 
   await expect(page.getByLabel('Attendance 75%')).toBeVisible();
 });

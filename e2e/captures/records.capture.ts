@@ -32,7 +32,7 @@ test('attendance and grades', async ({ page, capture, t, language }) => {
   await page.getByRole('button', { name: /^\S+ \d{4}$/ }).click();
   await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.9 });
   await capture('month-picker');
-  await page.getByRole('dialog').getByText('15', { exact: true }).nth(1).click();
+  await page.getByRole('dialog').getByText('15', { exact: true }).click();
 
   await openTab(page, 'Grades');
   await expect(page.getByText(t('grades.trend.improving'))).toBeVisible();
@@ -85,7 +85,7 @@ test('monthly report', async ({ page, capture, t, language }) => {
 
 test('records with long names and large amounts', async ({ page, capture, t }) => {
   await signInAsParent(page, await createLongContentStudent());
-  await page.getByRole('button', { name: t('report.title') }).click();
+  await page.getByRole('button', { name: t('home.monthlyReport') }).click();
   await expect(page.getByText(t('fees.previousDebt'))).toBeAttached();
   await capture('report-long');
   await pressButton(page, t('common.back'));
@@ -109,7 +109,7 @@ test('records that are loading, failed or offline', async ({ page, capture, t, t
   );
   await signInAsParent(page, await teacher.createStudent());
   await openTab(page, 'Fees');
-  await expect(page.getByText(t('common.loadFailedTitle'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('common.loadFailedTitle') })).toBeVisible();
   await capture('fees-error');
 
   // A handler that never answers keeps each read pending.

@@ -8,6 +8,7 @@ import { getInitials } from '../utils/names';
 import { AppText } from './AppText';
 
 const MIN_SIZE_FOR_TWO_INITIALS = 36;
+const MIN_FONT_SIZE = 14;
 
 interface AvatarProps {
   name: string;
@@ -27,7 +28,10 @@ export function Avatar({ name, source, size = 44, tone = 'primary' }: AvatarProp
         weight="semibold"
         color={tone}
         allowFontScaling={false}
-        style={{ fontSize: Math.round(size * 0.38), lineHeight: Math.round(size * 0.6) }}
+        style={{
+          fontSize: Math.max(MIN_FONT_SIZE, Math.round(size * 0.38)),
+          lineHeight: Math.round(size * 0.6),
+        }}
       >
         {size < MIN_SIZE_FOR_TWO_INITIALS ? [...initials][0] : initials}
       </AppText>

@@ -41,35 +41,36 @@ export function GroupedList<Item>({
   const refreshControl = usePullToRefresh(onRefresh);
 
   return (
-    <SectionList<Item, GroupedListSection<Item>>
-      sections={sections.filter((section) => section.data.length > 0)}
-      keyExtractor={getItemKey}
-      renderItem={({ item, index, section }) => (
-        <GroupedCell index={index} rowCount={section.data.length}>
-          {renderItem(item)}
-        </GroupedCell>
-      )}
-      renderSectionHeader={({ section }) =>
-        section.title ? <SectionTitle title={section.title} /> : null
-      }
-      renderSectionFooter={() => <View style={styles.sectionFooter} />}
-      stickySectionHeadersEnabled={false}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListEmptyComponent={emptyState}
-      ListFooterComponent={
-        isLoadingMore ? <ActivityIndicator color={colors.textSecondary} /> : null
-      }
-      refreshControl={refreshControl}
-      onEndReached={onEndReached}
-      style={styles.list}
-      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xs }]}
-    />
+    <View style={styles.container}>
+      <SectionList<Item, GroupedListSection<Item>>
+        sections={sections.filter((section) => section.data.length > 0)}
+        keyExtractor={getItemKey}
+        renderItem={({ item, index, section }) => (
+          <GroupedCell index={index} rowCount={section.data.length}>
+            {renderItem(item)}
+          </GroupedCell>
+        )}
+        renderSectionHeader={({ section }) =>
+          section.title ? <SectionTitle title={section.title} /> : null
+        }
+        renderSectionFooter={() => <View style={styles.sectionFooter} />}
+        stickySectionHeadersEnabled={false}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={
+          isLoadingMore ? <ActivityIndicator color={colors.textSecondary} /> : null
+        }
+        refreshControl={refreshControl}
+        onEndReached={onEndReached}
+        contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xs }]}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Extends over the screen's padding, which puts the scroll indicator at the screen edge.
-  list: { marginHorizontal: -spacing.lg },
+  container: { flex: 1, marginHorizontal: -spacing.lg },
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   header: { gap: spacing.md, marginBottom: spacing.md },
   sectionFooter: { height: spacing.md },

@@ -1,7 +1,7 @@
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
 import { ar, Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 
@@ -16,6 +16,8 @@ registerTranslation(calendarLocales.en, enGB);
 registerTranslation(calendarLocales.ar, ar);
 
 const YEAR_RANGE = 5;
+/** The calendar fills its parent. This height fits its header and a month of six weeks. */
+const CALENDAR_HEIGHT = 424;
 
 interface MonthCalendarProps {
   month: string;
@@ -32,7 +34,8 @@ export function MonthCalendar({ month, maxMonth, onSelect }: MonthCalendarProps)
 
   return (
     <ThemeProvider theme={paperTheme}>
-      <View style={styles.calendar}>
+      {/* The calendar mirrors neither its arrows nor its scroll offsets in a right-to-left layout. */}
+      <View style={{ height: CALENDAR_HEIGHT, direction: 'ltr' }}>
         <Calendar
           mode="single"
           locale={calendarLocales[language]}
@@ -64,14 +67,9 @@ function usePaperTheme() {
         onPrimaryContainer: colors.primary,
         surface: colors.card,
         onSurface: colors.text,
-        onSurfaceVariant: colors.textSecondary,
+        onSurfaceVariant: colors.text,
         elevation: { ...baseTheme.colors.elevation, level3: colors.card },
       },
     };
   }, [colors, isDark, script]);
 }
-
-const styles = StyleSheet.create({
-  // The calendar fills its parent. This fits its header and a month of six weeks.
-  calendar: { height: 424 },
-});

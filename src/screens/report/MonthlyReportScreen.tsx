@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
 import { MonthPicker } from '../../components/MonthPicker';
-import { Note } from '../../components/Note';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
@@ -12,19 +13,18 @@ import { StackHeader } from '../../components/StackHeader';
 import { TabHeader } from '../../components/TabHeader';
 import { useSession } from '../../context/SessionContext';
 import { useSelectedStudent } from '../../context/StudentsContext';
-import { useFormat } from '../../hooks/useFormat';
 import { useMonthlyReport } from '../../hooks/useMonthlyReport';
 import { useMonthParam } from '../../hooks/useMonthParam';
+import { useStudentLabels } from '../../hooks/useStudentLabels';
 import { AttendanceSummarySkeleton } from '../attendance/AttendanceSummary';
+import { StudentAvatar } from '../children/StudentAvatar';
 import { ReportSections } from './ReportSections';
 import { ShareReportSheet } from './ShareReportSheet';
 
 /** A tab for a student, and a pushed screen for a parent. */
 export function MonthlyReportScreen() {
   const { t } = useTranslation();
-  const { joinDetails } = useFormat();
   const isParent = useSession().role === 'parent';
-  const { fullName, teacher } = useSelectedStudent();
   const { month, currentMonth, setMonth } = useMonthParam();
   const query = useMonthlyReport(month);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
@@ -45,7 +45,7 @@ export function MonthlyReportScreen() {
       header={<Header title={t('report.title')} trailing={shareButton} />}
       onRefresh={query.refetch}
     >
-      {isParent && <Note icon="person" text={joinDetails([fullName, teacher.subject])} />}
+      {isParent && <ReportStudent />}
       <MonthPicker month={month} maxMonth={currentMonth} onChange={setMonth} />
       <QueryState
         query={query}
@@ -64,6 +64,20 @@ export function MonthlyReportScreen() {
         )}
       </QueryState>
     </Screen>
+  );
+}
+
+function ReportStudent() {
+  const student = useSelectedStudent();
+  const { getTeacherLabel } = useStudentLabels();
+  return (
+    <ListSection>
+      <ListRow
+        leading={<StudentAvatar student={student} />}
+        title={student.fullName}
+        subtitle={getTeacherLabel(student)}
+      />
+    </ListSection>
   );
 }
 

@@ -12,6 +12,7 @@ import { spacing } from '../../config/spacing';
 import { useSelectedStudent } from '../../context/StudentsContext';
 import { useFormat } from '../../hooks/useFormat';
 import type { MonthlyReport } from '../../hooks/useMonthlyReport';
+import { useStudentLabels } from '../../hooks/useStudentLabels';
 import { useViewImage } from '../../hooks/useViewImage';
 import { ReportSections } from './ReportSections';
 
@@ -25,10 +26,11 @@ interface ShareReportSheetProps {
 export function ShareReportSheet({ report, isOpen, onClose }: ShareReportSheetProps) {
   const { t } = useTranslation();
   const { formatMonth, joinDetails } = useFormat();
-  const { fullName, teacher } = useSelectedStudent();
+  const { getTeacherLabel } = useStudentLabels();
+  const student = useSelectedStudent();
   const month = formatMonth(report.attendance.month);
   const { viewRef, shareImage, isSharing } = useViewImage(
-    `${t('report.title')} ${month} - ${fullName}`,
+    `${t('report.title')} ${month} - ${student.fullName}`,
   );
 
   return (
@@ -51,10 +53,10 @@ export function ShareReportSheet({ report, isOpen, onClose }: ShareReportSheetPr
             {joinDetails([t('report.title'), month])}
           </AppText>
           <AppText variant="title" color="onHero">
-            {fullName}
+            {student.fullName}
           </AppText>
           <AppText variant="caption" color="onHeroSecondary">
-            {joinDetails([teacher.subject, teacher.name])}
+            {getTeacherLabel(student)}
           </AppText>
         </HeroBackground>
         <View style={styles.sections}>
