@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from pathlib import Path
+from typing import Any
 
 from apiflask import APIFlask
 from flask import Response
@@ -18,8 +19,15 @@ from hessa.json_provider import PydanticJsonProvider
 from hessa.notifications.push import PushSender
 from hessa.notifications.setup import init_notifications
 from hessa.openapi import configure_openapi
+from hessa.request_logging import register_request_logging
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+
+class Application(APIFlask):
+    def log_exception(self, exc_info: Any) -> None:
+        # Flask's own message names the path, which can hold a calendar token.
+        self.logger.error("Unhandled exception", exc_info=exc_info)
 
 
 def end_transaction(response: Response) -> Response:
@@ -42,7 +50,7 @@ def create_app(
     push_sender: PushSender,
     send_email: Callable[[Message], None] = mail.send,
 ) -> APIFlask:
-    app = APIFlask(
+    app = Application(
         "hessa",
         title="Hessa",
         version="1.0.0",
@@ -56,6 +64,7 @@ def create_app(
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)
 
+    register_request_logging(app)
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     limiter.init_app(app)

@@ -1,15 +1,21 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+import sys
+from pathlib import Path
 from typing import Any, TypeVar
 
+import jwt
 import phonenumbers
-from pydantic import Field, SecretStr, ValidationError, field_validator
+from pydantic import Field, FilePath, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings
 from sqlalchemy import URL, make_url
 
 from hessa.limits import MAX_JSON_BYTES
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+# gunicorn stops at this exit code of a worker. At any other, it restarts the worker without end.
+BOOT_ERROR_EXIT_CODE = 3
 
 
 class Settings(BaseSettings):
@@ -34,6 +40,23 @@ class Settings(BaseSettings):
         return region
 
 
+class ProductionSettings(Settings):
+    apns_key_path: FilePath
+    apns_key_id: str = Field(min_length=1)
+    apns_team_id: str = Field(min_length=1)
+    apns_topic: str = Field(min_length=1)
+    apns_url: str = Field(default="https://api.push.apple.com", pattern=r"^https?://")
+
+    @field_validator("apns_key_path")
+    @classmethod
+    def validate_apns_key(cls, key_path: Path) -> Path:
+        try:
+            jwt.encode({}, jwt.Key.load(key_path.read_bytes(), "ES256"), "ES256")
+        except (OSError, jwt.PyJWTError):
+            raise ValueError("Expected a readable .p8 file with an APNs signing key") from None
+        return key_path
+
+
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     """Read the environment, or exit with one line per missing or invalid variable."""
     try:
@@ -43,7 +66,8 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
             f"Set the environment variable {str(problem['loc'][0]).upper()}: {problem['msg']}."
             for problem in error.errors()
         ]
-        raise SystemExit("\n".join(lines)) from None
+        print(*lines, sep="\n", file=sys.stderr)
+        raise SystemExit(BOOT_ERROR_EXIT_CODE) from None
 
 
 def build_database_url(database_url: str) -> URL:
@@ -64,7 +88,12 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
             "pool_timeout": 10,
             # Statement parameters include login codes and phones, which must not reach a log.
             "hide_parameters": True,
-            "connect_args": {"connect_timeout": 2, "options": "-c timezone=UTC"},
+            "connect_args": {
+                "connect_timeout": 2,
+                # Milliseconds. Under gevent, libpq ignores connect_timeout but applies this.
+                "tcp_user_timeout": 5000,
+                "options": "-c timezone=UTC",
+            },
         },
         "RATELIMIT_STORAGE_URI": settings.redis_url,
         "RATELIMIT_STORAGE_OPTIONS": {"socket_connect_timeout": 1, "socket_timeout": 1},

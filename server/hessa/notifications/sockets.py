@@ -80,8 +80,3 @@ def register_socket_handlers() -> None:
     socketio.on_event("connect", handle_connect)
     socketio.on_event("join", handle_join)
     socketio.on_event("disconnect", handle_disconnect)
-
-
-def close_sockets() -> None:
-    """Close this process's transports. Clients treat that as a network loss, and reconnect."""
-    socketio.server.eio.disconnect()
