@@ -14,7 +14,7 @@ const DEV_DIRECTORY = '/dev/';
 function exportBundle(outputDirectory: string, ...flags: string[]): string[] {
   const args = ['expo', 'export', '--platform', 'ios', '--output-dir', outputDirectory, ...flags];
   execFileSync('npx', args, {
-    env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env, EXPO_OFFLINE: '1' },
+    env: { ...process.env, EXPO_OFFLINE: '1' },
   });
   return readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
     .map((name) => path.join(outputDirectory, name))

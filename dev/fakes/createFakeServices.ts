@@ -78,7 +78,7 @@ export function createFakeServices({
   isPhotoPermissionGranted = true,
   isWhatsAppInstalled = true,
   layoutDirection = 'ltr',
-  pushPermission = 'undetermined',
+  pushPermission = 'granted',
   temporaryFiles = createFakeTemporaryFiles(),
   ...overrides
 }: FakeServiceOptions = {}): FakeServices {

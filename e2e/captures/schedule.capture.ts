@@ -24,7 +24,7 @@ test('schedule', async ({ page, context, capture, t, language }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await context.setOffline(true);
-  await page.getByRole('button', { name: t('schedule.addToCalendar') }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
   await capture('schedule-offline');
   await page.getByRole('button', { name: t('schedule.nextWeek') }).click();
   await expect(page.getByText(t('schedule.weekNotCached'))).toBeVisible();
@@ -63,7 +63,7 @@ test('schedule that is empty, loading or failed', async ({ page, capture, t, tea
     route.fulfill({ status: 503, json: { code: 'unavailable' } }),
   );
   await previousWeekButton.click();
-  await expect(page.getByText(t('common.loadFailedTitle'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('common.loadFailedTitle') })).toBeVisible();
   await capture('schedule-error');
 
   // A handler that never answers keeps the read pending.

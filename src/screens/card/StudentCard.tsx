@@ -15,6 +15,8 @@ import { useStudentPhoto } from '../../hooks/useStudentPhoto';
 // The width leaves the quiet zone that scanners need; the height fits the smallest iPhone.
 const QR_WIDTH_RATIO = 0.67;
 const QR_HEIGHT_RATIO = 0.33;
+// A longer name, such as a four-part one, would push the code down at the title size.
+const MAX_TITLE_LENGTH = 18;
 
 interface StudentCardProps {
   student: LinkedStudent;
@@ -26,6 +28,7 @@ export function StudentCard({ student, attendanceCode }: StudentCardProps) {
   const { joinDetails } = useFormat();
   const { width, height } = useWindowDimensions();
   const photoUri = useStudentPhoto(student);
+  const isLongName = student.fullName.length > MAX_TITLE_LENGTH;
   const qrSize = Math.floor(Math.min(width * QR_WIDTH_RATIO, height * QR_HEIGHT_RATIO));
 
   return (
@@ -34,7 +37,7 @@ export function StudentCard({ student, attendanceCode }: StudentCardProps) {
         <HeroBackground style={styles.header}>
           <Avatar name={student.fullName} source={photoUri} size={72} />
           <View accessible style={styles.identity}>
-            <AppText variant="title" color="onHero">
+            <AppText variant={isLongName ? 'heading' : 'title'} color="onHero">
               {student.fullName}
             </AppText>
             <AppText variant="caption" color="onHeroSecondary">

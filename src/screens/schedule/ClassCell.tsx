@@ -14,6 +14,8 @@ import type { ScheduledClass } from './types';
 export const CELL_HEIGHT = 50;
 /** Seven columns cannot grow further. The lists below the grid repeat its content at any size. */
 export const GRID_MAX_FONT_SCALE = 1.15;
+/** The alpha channel of a #RRGGBBAA colour: 20%. */
+const BORDER_ALPHA = '33';
 
 interface ClassCellProps {
   scheduledClass: ScheduledClass;
@@ -26,6 +28,7 @@ export function ClassCell({ scheduledClass, onPress }: ClassCellProps) {
   const { formatDate, formatTimeParts, formatTimeRange } = useFormat();
   const { date, startTime, endTime, status } = scheduledClass;
   const { tone, icon } = classAppearance[status];
+  const { foreground, background } = getToneColors(colors, tone);
   const { clock, period } = formatTimeParts(startTime);
 
   return (
@@ -36,7 +39,7 @@ export function ClassCell({ scheduledClass, onPress }: ClassCellProps) {
         time: formatTimeRange(startTime, endTime),
       })}
       onPress={onPress}
-      style={[styles.cell, { backgroundColor: getToneColors(colors, tone).background }]}
+      style={[styles.cell, { backgroundColor: background, borderColor: foreground + BORDER_ALPHA }]}
     >
       {[clock, period].map((line) => (
         <AppText
@@ -44,7 +47,8 @@ export function ClassCell({ scheduledClass, onPress }: ClassCellProps) {
           variant="label"
           weight="semibold"
           color={tone}
-          isStruckThrough={status === 'cancelled'}
+          // A line through the Arabic period, a single letter, makes it another letter.
+          isStruckThrough={status === 'cancelled' && line === clock}
           maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
         >
           {line}
@@ -65,6 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.tile,
+    borderWidth: 1,
   },
   mark: { position: 'absolute', top: -spacing.xs, end: -spacing.xs / 2 },
 });

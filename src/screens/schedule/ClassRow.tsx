@@ -1,3 +1,4 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
@@ -16,8 +17,9 @@ interface ClassRowProps {
 export function ClassRow({ scheduledClass, onPress }: ClassRowProps) {
   const { t } = useTranslation();
   const { formatTimeRange } = useFormat();
-  const { groupName, today } = useSelectedStudent();
-  const { date, startTime, endTime, status, reason } = scheduledClass;
+  const { today } = useSelectedStudent();
+  const { date, startTime, endTime, startsAt, endsAt, status, reason } = scheduledClass;
+  const duration = t('common.minutes', { count: differenceInMinutes(endsAt, startsAt) });
   const isChanged = status !== 'scheduled';
   const chipLabel = isChanged ? t(`schedule.status.${status}`) : t('common.today');
 
@@ -25,7 +27,7 @@ export function ClassRow({ scheduledClass, onPress }: ClassRowProps) {
     <ListRow
       leading={<DateLabel date={date} />}
       title={formatTimeRange(startTime, endTime)}
-      subtitle={isChanged ? reason : groupName}
+      subtitle={isChanged ? reason : duration}
       isStruckThrough={status === 'cancelled'}
       trailing={
         (isChanged || date === today) && (

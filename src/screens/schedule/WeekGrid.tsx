@@ -11,6 +11,9 @@ import { buildWeekColumns, type WeekColumn } from './buildWeekColumns';
 import { CELL_HEIGHT, ClassCell, GRID_MAX_FONT_SCALE } from './ClassCell';
 import type { ScheduledClass, WeekSchedule } from './types';
 
+/** The alpha channel of a #RRGGBBAA colour: 40%. */
+const TRACK_ALPHA = '66';
+
 interface WeekGridProps {
   schedule: WeekSchedule;
   today: string;
@@ -25,7 +28,7 @@ export function WeekGrid({ schedule, today, onClassPress }: WeekGridProps) {
       {buildWeekColumns(schedule).map((column) => (
         <View key={column.date} style={styles.column}>
           <DayHeader date={column.date} isToday={column.date === today} />
-          <View style={[styles.track, { backgroundColor: colors.background }]}>
+          <View style={[styles.track, { backgroundColor: colors.fill + TRACK_ALPHA }]}>
             {schedule.exams.length > 0 && <ExamFlag {...column} />}
             <View style={styles.cells}>
               {column.cells.map((cell, rowIndex) =>
