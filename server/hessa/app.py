@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 from pathlib import Path
-from typing import Any
+from typing import Any, cast
 
 from apiflask import APIFlask
 from flask import Response
@@ -54,7 +54,8 @@ def create_app(
         "hessa",
         title="Hessa",
         version="1.0.0",
-        static_folder=None,
+        # APIFlask narrows the type of this argument, for which Flask documents None.
+        static_folder=cast(str, None),
         spec_path=None,
         docs_path=None,
     )
@@ -62,7 +63,7 @@ def create_app(
     app.json = PydanticJsonProvider(app)
     app.extensions["send_email"] = send_email
     proxy_count = settings.trusted_proxy_count
-    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)
+    cast(Any, app).wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)
 
     register_request_logging(app)
     db.init_app(app)

@@ -23,7 +23,7 @@ TASK_EXPIRY_SECONDS = 60
 
 
 def init_celery(app: Flask) -> None:
-    class TransactionalTask(Task):
+    class TransactionalTask(Task[..., None]):
         """Runs in an application context, and commits when the task returns."""
 
         def __call__(self, *args: Any, **kwargs: Any) -> None:
@@ -39,6 +39,7 @@ def init_celery(app: Flask) -> None:
         # A worker process that is busy with a slow job must not reserve the next ones.
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         # The default scheduler keeps a state file, which plain intervals do not need.
         beat_scheduler="celery.beat:Scheduler",
         beat_schedule={

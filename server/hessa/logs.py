@@ -45,7 +45,7 @@ class RedactingFormatter(JsonFormatter):
             record.exception = describe_exception(error)
             # gunicorn passes the URL as an argument. Celery passes the error, and again as `data`.
             record.args = record.exc_info = record.exc_text = None
-            vars(record).pop("data", None)
+            record.task = vars(record).pop("data", {}).get("name")
         elif str(record.msg).startswith(MALFORMED_REQUEST_MESSAGE):
             # The rest of this gunicorn warning quotes the request line.
             record.msg = MALFORMED_REQUEST_MESSAGE

@@ -4,9 +4,10 @@ from typing import Any, cast
 from uuid import UUID
 
 import gevent
-from flask import request
+from flask import current_app, request
 from flask import session as socket_state
-from flask_socketio import ConnectionRefusedError, join_room, leave_room, rooms
+from flask_socketio import join_room, leave_room, rooms
+from socketio.exceptions import ConnectionRefusedError
 
 from hessa.auth.access import CurrentSession, load_session
 from hessa.auth.tokens import decode_token
@@ -52,7 +53,7 @@ def handle_connect(auth: object = None) -> None:
     socket_state["session_id"] = session.id
     socket_state["expiry_timer"] = gevent.spawn_later(
         (session.expires_at - get_current_time()).total_seconds(),
-        socketio.server.disconnect,
+        current_app.extensions["socketio"].server.disconnect,
         get_socket_id(),
     )
 

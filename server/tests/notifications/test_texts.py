@@ -21,6 +21,7 @@ from tests.notifications.factories import (
     list_notifications,
     list_titles,
 )
+from tests.processes import SERVER_DIRECTORY
 
 
 @pytest.fixture
@@ -46,7 +47,7 @@ def test_arabic_catalog_has_exactly_the_messages_of_the_source():
     with Path(TRANSLATIONS_DIRECTORY, "ar.po").open("rb") as catalog_file:
         catalog = read_po(catalog_file)
 
-    source_ids = {entry[2] for entry in extract_from_dir(TRANSLATIONS_DIRECTORY.parent)}
+    source_ids = {entry[2] for entry in extract_from_dir(SERVER_DIRECTORY / "hessa")}
 
     assert {message.id for message in catalog if message.id and message.string} == source_ids
 
