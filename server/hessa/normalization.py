@@ -10,8 +10,8 @@ CODE_PATTERN = re.compile(r"[A-Z0-9]{6,10}")
 PHONE_PATTERN = re.compile(r"\(?\+?[0-9()./]+")
 # Format characters (direction marks), separators (spaces), controls and dashes.
 IGNORED_CATEGORIES = {"Cf", "Zs", "Cc", "Pd"}
-# Arabic letters that people type interchangeably in names; the tatweel is only decoration.
-ARABIC_LETTER_FOLDING = str.maketrans("ىةیک", "يهيك", "ـ")
+# Characters that people type interchangeably in names; the tatweel is only decoration.
+LETTER_FOLDING = str.maketrans("ىةیک’‘–—", "يهيك''--", "ـ")
 
 
 def compact_identifier(text: str) -> str:
@@ -55,4 +55,4 @@ def build_name_key(name: str) -> str:
         for character in unicodedata.normalize("NFKD", name)
         if unicodedata.category(character) not in {"Mn", "Cf"}
     )
-    return "".join(letters.translate(ARABIC_LETTER_FOLDING).casefold().split())
+    return "".join(letters.translate(LETTER_FOLDING).casefold().split())
