@@ -23,10 +23,10 @@ def build_large_csv(row_count, phone_prefix="0111"):
     )
 
 
-def add_archive_member(content, member_content):
+def add_archive_member(content, name, member_content):
     output = BytesIO(content)
     with ZipFile(output, "a", ZIP_DEFLATED) as archive:
-        archive.writestr("xl/worksheets/sheet2.xml", member_content)
+        archive.writestr(name, member_content)
     return output.getvalue()
 
 
@@ -35,7 +35,7 @@ def test_largest_roster_is_created_with_no_per_row_statement(teacher_client, rec
         result = import_roster(teacher_client, build_large_csv(MAX_ROSTER_ROWS))
 
     assert result["createdCount"] == MAX_ROSTER_ROWS
-    assert len(statements) <= 15
+    assert len(statements) <= 6
 
 
 def test_phones_are_updated_with_no_per_row_statement(teacher_client, record_statements):
@@ -63,10 +63,16 @@ def test_size_limit_is_named(teacher_client, excess_bytes, expected_status):
 
 
 @pytest.mark.parametrize(
-    ("fragment", "count", "expected_limit"),
-    [(b" ", 30 * MEGABYTE, "25 MB"), (b"<c/>", 2_000_000, "XML tags")],
+    ("name", "fragment", "count", "expected_limit"),
+    [
+        ("xl/worksheets/sheet2.xml", b" ", 30 * MEGABYTE, "25 MB"),
+        ("xl/worksheets/sheet2.xml", b"<c/>", 2_000_000, "tags for cells"),
+        ("xl/drawings/drawing1.xml", b"<a/>", 200_000, "tags for styles and other parts"),
+    ],
 )
-def test_workbook_that_expands_hugely_is_refused(teacher_client, fragment, count, expected_limit):
-    content = add_archive_member(save_workbook(build_workbook()), fragment * count)
+def test_workbook_that_expands_hugely_is_refused(
+    teacher_client, name, fragment, count, expected_limit
+):
+    content = add_archive_member(save_workbook(build_workbook()), name, fragment * count)
 
     assert expected_limit in get_import_errors(teacher_client, content)["file"]

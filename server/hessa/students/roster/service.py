@@ -1,4 +1,4 @@
-"""Imports a roster: all of its rows or none, in a number of statements that barely grows."""
+"""Imports a roster: all of its rows or none, with no statement for each row."""
 
 import re
 from collections import Counter
@@ -6,7 +6,7 @@ from collections.abc import Collection, Mapping, Sequence
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Text, bindparam, or_, select
+from sqlalchemy import ARRAY, Text, bindparam, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from hessa.database import AnyRow, db, fetch_rows, matches_any
@@ -20,11 +20,19 @@ from hessa.students.service import ATTENDANCE_CODE_LENGTH, LOGIN_CODE_LENGTH, ge
 from hessa.teachers.models import Group, Teacher
 
 IMPORTED_COLUMNS = ["full_name", "parent_phone", "group_id", "code"]
+INSERTED_COLUMNS = ["id", "teacher_id", "attendance_code", *IMPORTED_COLUMNS]
 
 SELECT_STUDENTS = select(Student.__table__).where(
     or_(Student.teacher_id == bindparam("teacher_id"), matches_any(Student.code, "codes", Text))
 )
-INSERT_STUDENT = insert(Student)
+# One array parameter for each column: psycopg2's executemany would send one statement a row.
+STUDENT_VALUES = select(
+    *(
+        func.unnest(bindparam(name, type_=ARRAY(Student.__table__.c[name].type)))
+        for name in INSERTED_COLUMNS
+    )
+)
+INSERT_STUDENT = insert(Student).from_select(INSERTED_COLUMNS, STUDENT_VALUES)
 UPSERT_STUDENT = INSERT_STUDENT.on_conflict_do_update(
     index_elements=[Student.id],
     set_={name: INSERT_STUDENT.excluded[name] for name in IMPORTED_COLUMNS},
@@ -77,7 +85,8 @@ def save_students(changes: Sequence[tuple[dict[str, Any], AnyRow | None]]) -> No
     """Each change pairs a student's new column values with the stored row, if there is one."""
     if not changes:
         return
-    db.session.connection().execute(UPSERT_STUDENT, [values for values, _ in changes])
+    arrays = {name: [values[name] for values, _ in changes] for name in INSERTED_COLUMNS}
+    db.session.connection().execute(UPSERT_STUDENT, arrays)
     revoked_ids: list[UUID] = []
     edited_ids: list[UUID] = []
     for values, student in changes:

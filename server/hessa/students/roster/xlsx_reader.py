@@ -13,10 +13,12 @@ from hessa.limits import MEGABYTE
 from hessa.students.roster.columns import MAX_COLUMNS, SourceRow, find_header
 
 ZIP_SIGNATURE = b"PK\x03\x04"
-# Parsing time and memory follow the expanded XML, not the upload. Both limits leave room for
+# Parsing time and memory follow the expanded XML, not the upload. The limits leave room for
 # 10,000 rows of 20 columns.
 MAX_EXPANDED_BYTES = 25 * MEGABYTE
-MAX_XML_TAGS = 1_250_000
+MAX_CELL_TAGS = 1_250_000
+MAX_OTHER_TAGS = 100_000
+CELL_PART_PREFIXES = ("xl/worksheets/", "xl/sharedStrings", "xl/calcChain")
 LAST_EXCEL_ROW_NUMBER = 1_048_576
 # Stands for a cell that Excel converted to a date or a time; the typed text is lost.
 DATE_CELL = "#DATE!"
@@ -34,21 +36,31 @@ def report_damaged_workbook() -> Iterator[None]:
         raise InvalidFieldsError({"file": cause}) from None
 
 
-def check_expanded_size(content: bytes) -> None:
-    with ZipFile(BytesIO(content)) as archive:
-        members = archive.infolist()
-        if sum(member.file_size for member in members) > MAX_EXPANDED_BYTES:
-            limit = f"{MAX_EXPANDED_BYTES // MEGABYTE} MB"
-        # A size passed to read bounds the inflation of a member that understates its file_size.
-        elif (
-            sum(archive.open(member).read(member.file_size).count(b"<") for member in members)
-            > MAX_XML_TAGS
-        ):
-            limit = f"{MAX_XML_TAGS:,} XML tags"
-        else:
-            return
+def build_limit_error(limit: str) -> InvalidFieldsError:
     cause = f"The workbook expands beyond the limit of {limit}. Save the roster's sheet as CSV"
-    raise InvalidFieldsError({"file": cause})
+    return InvalidFieldsError({"file": cause})
+
+
+def expand_archive(content: bytes) -> BytesIO:
+    """Return an uncompressed copy, so that openpyxl inflates nothing that was not measured."""
+    output = BytesIO()
+    cell_tag_count = other_tag_count = 0
+    with ZipFile(BytesIO(content)) as archive, ZipFile(output, "w") as copy:
+        if sum(member.file_size for member in archive.infolist()) > MAX_EXPANDED_BYTES:
+            raise build_limit_error(f"{MAX_EXPANDED_BYTES // MEGABYTE} MB")
+        for member in archive.infolist():
+            # The size argument bounds the inflation of a member that understates its file_size.
+            part = archive.open(member).read(member.file_size)
+            copy.writestr(member.filename, part)
+            if member.filename.startswith(CELL_PART_PREFIXES):
+                cell_tag_count += part.count(b"<")
+            else:
+                other_tag_count += part.count(b"<")
+    if cell_tag_count > MAX_CELL_TAGS:
+        raise build_limit_error(f"{MAX_CELL_TAGS:,} XML tags for cells")
+    if other_tag_count > MAX_OTHER_TAGS:
+        raise build_limit_error(f"{MAX_OTHER_TAGS:,} XML tags for styles and other parts")
+    return output
 
 
 def format_cell(cell: Any) -> str:
@@ -97,6 +109,6 @@ def choose_sheet(sheets: list[Any], sheet_name: str | None) -> Any:
 
 def read_xlsx_rows(content: bytes, sheet_name: str | None) -> Iterator[SourceRow]:
     with report_damaged_workbook():
-        check_expanded_size(content)
-        workbook = load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
+        archive = expand_archive(content)
+        workbook = load_workbook(archive, read_only=True, data_only=True, keep_links=False)
         return iterate_rows(choose_sheet(workbook.worksheets, sheet_name))
