@@ -8,6 +8,7 @@ import time_machine
 from flask_migrate import upgrade
 from redis import Redis
 from sqlalchemy import event, text
+from sqlalchemy.engine.interfaces import ExecuteStyle
 
 from dev.databases import create_database
 from hessa.app import create_app
@@ -80,8 +81,10 @@ def record_statements(engine):
     def collect_statements():
         statements = []
 
-        def append_statement(_connection, _cursor, statement, *_arguments):
-            statements.append(statement)
+        def append_statement(_connection, _cursor, statement, parameters, context, _is_many):
+            # psycopg2 runs an executemany as one statement per row.
+            is_per_row = context.execute_style is ExecuteStyle.EXECUTEMANY
+            statements.extend([statement] * (len(parameters) if is_per_row else 1))
 
         event.listen(engine, "before_cursor_execute", append_statement)
         yield statements
