@@ -8,7 +8,7 @@ import type { TFunction } from 'i18next';
 import type { Language } from '../i18n';
 import { DAYS_PER_WEEK, getMonth, getZonedDateTime, type Instant } from './dates';
 
-const DATE_PATTERNS = {
+const ENGLISH_PATTERNS = {
   day: 'd',
   dayMonth: 'd MMM',
   dayMonthYear: 'd MMM yyyy',
@@ -17,20 +17,23 @@ const DATE_PATTERNS = {
   weekdayDayMonth: 'EEE d MMM',
   full: 'EEEE d MMMM',
 };
+// Only the full name of an Arabic weekday has the article that a date needs.
+const ARABIC_PATTERNS = { ...ENGLISH_PATTERNS, weekdayDayMonth: 'EEEE d MMM' };
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+export type DateStyle = keyof typeof ENGLISH_PATTERNS;
 export type InstantStyle = 'time' | 'date' | 'dateTime' | 'full';
 
 /** A date is `YYYY-MM-DD`, a month is `YYYY-MM` and a time is `HH:mm`. Digits are Western. */
 export function createDateFormatters(language: Language, t: TFunction) {
   const locale = language === 'ar' ? ar : enUS;
+  const patterns = language === 'ar' ? ARABIC_PATTERNS : ENGLISH_PATTERNS;
 
   function formatPattern(isoText: string, pattern: string): string {
     return format(parseISO(isoText), pattern, { locale });
   }
 
   function formatDate(date: string, style: DateStyle = 'dayMonth'): string {
-    return formatPattern(date, DATE_PATTERNS[style]);
+    return formatPattern(date, patterns[style]);
   }
 
   function formatMonth(month: string): string {

@@ -8,6 +8,10 @@ it('writes an Arabic month with Western digits', () => {
   expect(arabic.formatMonth('2026-12')).toBe('ديسمبر 2026');
 });
 
+it('gives an Arabic weekday its article in a date', () => {
+  expect(arabic.formatDate('2027-01-12', 'weekdayDayMonth')).toBe('الثلاثاء 12 يناير');
+});
+
 it.each([
   ['2027-01-09', '2027-01-15', '9 – 15 January'],
   ['2026-12-26', '2027-01-01', '26 Dec – 1 Jan'],
