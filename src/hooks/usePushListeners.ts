@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -13,6 +14,7 @@ export function usePushListeners(): void {
   const queryClient = useQueryClient();
   const { push } = useServices();
   const { studentIds } = useSession();
+  const sheets = useBottomSheetModal();
   const openNotification = useOpenNotification();
 
   // A push can arrive while the socket is down, and it does not carry the record.
@@ -26,6 +28,7 @@ export function usePushListeners(): void {
   const openPush = useEffectEvent((message: PushMessage) => {
     // A stray tap on a banner must not take a student out of a timed exam.
     if (navigationRef.getCurrentRoute()?.name === 'ExamTaking') return;
+    sheets.dismissAll();
     refetchRecords(message);
 
     const target = parsePushTarget(message);

@@ -4,6 +4,7 @@ import { useLiveConnection } from '../../hooks/useLiveConnection';
 import { usePeriodicSync } from '../../hooks/usePeriodicSync';
 import { usePushListeners } from '../../hooks/usePushListeners';
 import { useReadReceipts } from '../../hooks/useReadReceipts';
+import { PushPermissionSheet } from './PushPermissionSheet';
 
 /** Runs the socket, push and read state of a signed-in session. Mount it once. */
 export function LiveUpdates() {
@@ -13,5 +14,5 @@ export function LiveUpdates() {
   useAppBadge();
   usePeriodicSync(useReadReceipts().sendPending);
 
-  return null;
+  return <PushPermissionSheet />;
 }

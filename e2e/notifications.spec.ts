@@ -1,0 +1,93 @@
+import { getMonth, shiftMonth } from '../src/utils/dates';
+import { createAnnouncer } from './support/announcements';
+import { setDeviceConditions, tapPush } from './support/device';
+import { expect, test } from './support/fixtures';
+import { getSentPushes, registerDevice, waitForPush, waitForSuccess } from './support/pushes';
+import { addChild, signInAsParent, signInAsStudent } from './support/signIn';
+
+const BELL_WITH_ONE_UNREAD = { name: 'Notifications, 1 unread' };
+
+test('accepting the prompt after sign-in starts pushes', async ({ page, teacher }) => {
+  const student = await teacher.createStudent();
+  await setDeviceConditions(page, { pushPermission: 'undetermined' });
+  await signInAsParent(page, student);
+
+  const deviceToken = await registerDevice(page, () =>
+    page.getByRole('button', { name: 'Turn on notifications' }).click(),
+  );
+  await createAnnouncer(teacher, student.id).recordAbsence();
+
+  expect((await waitForPush(deviceToken, 'attendance')).title).toMatch(/Omar.* was absent/);
+});
+
+test('a type that is switched off is not pushed', async ({ page, teacher }) => {
+  const student = await teacher.createStudent();
+  const announcer = createAnnouncer(teacher, student.id);
+  await registerDevice(page, () => signInAsParent(page, student));
+  await page.getByRole('button', { name: 'Settings' }).click();
+
+  const deviceToken = await registerDevice(page, () =>
+    page.getByRole('switch', { name: 'Grades' }).click(),
+  );
+  await announcer.postGrade();
+  await announcer.recordAbsence();
+
+  await waitForPush(deviceToken, 'attendance');
+  expect(await getSentPushes(deviceToken)).toHaveLength(1);
+});
+
+test("a tap on a push opens that child's record in its month", async ({ page, teacher }) => {
+  const student = await teacher.createStudent();
+  const sibling = await teacher.createStudent({
+    fullName: 'Laila Hassan',
+    parentPhone: student.parentPhone,
+  });
+  const deviceToken = await registerDevice(page, () => signInAsParent(page, student));
+  await addChild(page, sibling.code);
+  const lastMonth = shiftMonth(getMonth(teacher.today), -1);
+  await createAnnouncer(teacher, student.id).recordAbsence(`${lastMonth}-15`);
+
+  await tapPush(page, await waitForPush(deviceToken, 'attendance'));
+
+  await expect(page.getByText('Omar · Maths')).toBeVisible();
+  await expect(page.getByLabel(/ 15 \w+, Absent, Recorded/)).toBeVisible();
+});
+
+test('"Read all" made offline reaches the server on reconnect', async ({
+  page,
+  context,
+  teacher,
+}) => {
+  const student = await teacher.createStudent();
+  await createAnnouncer(teacher, student.id).recordAbsence();
+  await signInAsParent(page, student);
+  await page.getByRole('button', BELL_WITH_ONE_UNREAD).click();
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Read all' }).click();
+
+  const receipt = waitForSuccess(page, 'POST', '/notifications/read-all');
+  await context.setOffline(false);
+  await receipt;
+
+  const inbox = await waitForSuccess(page, 'GET', '/notifications');
+  expect(await inbox.json()).toMatchObject({ unreadCount: 0 });
+});
+
+test('an absence that the student reads stays unread for the parent', async ({
+  page,
+  browser,
+  teacher,
+}) => {
+  const student = await teacher.createStudent();
+  await createAnnouncer(teacher, student.id).recordAbsence();
+  const studentPage = await browser.newPage();
+  await signInAsStudent(studentPage, student);
+
+  const receipt = studentPage.waitForResponse(/\/read\?/);
+  await studentPage.getByTestId('notification').click();
+  expect((await receipt).status()).toBe(204);
+  await studentPage.close();
+  await signInAsParent(page, student);
+
+  await expect(page.getByRole('button', BELL_WITH_ONE_UNREAD)).toBeVisible();
+});
