@@ -27,7 +27,7 @@ export function groupExams(exams: Exam[], serverTime: number): Record<ExamSectio
       .sort((first, second) => getSortKey(first) - getSortKey(second));
 
   return {
-    available: getExams('available', (exam) => Date.parse(exam.closesAt)),
+    available: getExams('available', (exam) => Date.parse(exam.attempt?.deadline ?? exam.closesAt)),
     upcoming: getExams('upcoming', (exam) => Date.parse(exam.opensAt)),
     completed: getExams('completed', (exam) => -Date.parse(getCompletionTime(exam))),
   };

@@ -61,8 +61,10 @@ export function createExamSync({ api, services, studentId, onSubmitted }: ExamSy
   /** A clock that was set forward looks like sleep, and only the server can tell them apart. */
   async function confirmTime(): Promise<void> {
     if (serverClock.isConfirmed()) return;
+    const refreshAttempts = () => runAll(getOpenAttempts().map(refreshAttempt));
     try {
-      await runAll(getOpenAttempts().map(refreshAttempt));
+      // iOS fails the first request on a connection that closed while the app was suspended.
+      await refreshAttempts().catch(refreshAttempts);
     } finally {
       submitOverdueAttempts();
     }

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { StackActions, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { isOpen } from '../../api/exams/localAttempt';
@@ -11,11 +11,12 @@ export function ExamTakingScreen() {
   const navigation = useNavigation();
   const { attemptId } = useRoute<AppRoute<'ExamTaking'>>().params;
   const attempt = useLocalAttempts().attempts.find((item) => item.id === attemptId && isOpen(item));
-  const hasEnded = attempt === undefined;
+  // `replace` acts on the top screen, and a notification can open another above this one.
+  const shouldShowResult = useIsFocused() && attempt === undefined;
 
   useEffect(() => {
-    if (hasEnded) navigation.dispatch(StackActions.replace('ExamResult', { attemptId }));
-  }, [hasEnded, navigation, attemptId]);
+    if (shouldShowResult) navigation.dispatch(StackActions.replace('ExamResult', { attemptId }));
+  }, [shouldShowResult, navigation, attemptId]);
 
   return attempt ? <OpenAttempt attempt={attempt} /> : <Screen />;
 }

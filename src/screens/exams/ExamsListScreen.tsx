@@ -12,12 +12,15 @@ import { TabHeader } from '../../components/TabHeader';
 import { radii } from '../../config/spacing';
 import { useExamSync } from '../../context/ExamSyncContext';
 import { useSelectedStudent } from '../../context/StudentsContext';
+import { useLocale } from '../../hooks/useLocale';
+import { getTextDirection } from '../../utils/bidi';
 import { ExamList } from './ExamList';
 import { LocalAttemptCards } from './LocalAttemptCards';
 import { StartConfirmation } from './StartConfirmation';
 
 export function ExamsListScreen() {
   const { t } = useTranslation();
+  const { direction } = useLocale();
   const { requests } = useExamSync();
   const query = useInfiniteQuery(getExamsQuery(requests, useSelectedStudent().id));
   const [selectedExam, setSelectedExam] = useState<Exam | null>(null);
@@ -27,6 +30,11 @@ export function ExamsListScreen() {
   function confirmStart(exam: Exam): void {
     setSelectedExam(exam);
     setIsSheetOpen(true);
+  }
+
+  // A question around a title of the other direction is hard to read once it wraps.
+  function getStartTitle({ title }: Exam): string {
+    return getTextDirection(title) === direction ? t('exams.start.title', { title }) : title;
   }
 
   function loadNextPage(): void {
@@ -50,7 +58,7 @@ export function ExamsListScreen() {
       <Sheet
         isOpen={isSheetOpen}
         onClose={closeSheet}
-        title={t('exams.start.title', { title: selectedExam?.title })}
+        title={selectedExam ? getStartTitle(selectedExam) : undefined}
       >
         {selectedExam && <StartConfirmation exam={selectedExam} onClose={closeSheet} />}
       </Sheet>

@@ -1,18 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 
 import { isAnswered, type LocalAttempt } from '../../api/exams/localAttempt';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
-import { StackHeader } from '../../components/StackHeader';
 import { useExamSync } from '../../context/ExamSyncContext';
 import { useServices } from '../../context/ServicesContext';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
-import { ExamTimer } from './ExamTimer';
+import { ExamHeader } from './ExamHeader';
 import { ExamWarning } from './ExamWarning';
 import { QuestionOverview } from './QuestionOverview';
 import { QuestionPage } from './QuestionPage';
@@ -31,6 +29,7 @@ export function OpenAttempt({ attempt }: { attempt: LocalAttempt }) {
   const [sheet, setSheet] = useState({ isOpen: false, content: 'submit' as SheetContent });
   const question = attempt.questions[currentIndex];
   const isLastQuestion = currentIndex === attempt.questions.length - 1;
+  const isKeyboardVisible = useIsKeyboardVisible();
   useKeepAwake();
 
   function openSheet(content: SheetContent): void {
@@ -45,6 +44,8 @@ export function OpenAttempt({ attempt }: { attempt: LocalAttempt }) {
   function showQuestion(index: number): void {
     closeSheet();
     setCurrentIndex(index);
+    const position = { number: index + 1, questionCount: attempt.questions.length };
+    AccessibilityInfo.announceForAccessibility(t('exams.taking.position', position));
   }
 
   function submitAttempt(): void {
@@ -71,14 +72,20 @@ export function OpenAttempt({ attempt }: { attempt: LocalAttempt }) {
   );
 
   return (
-    <Screen isScrollable={false} header={<ExamHeader attempt={attempt} />} footer={footer}>
+    <Screen
+      isScrollable={false}
+      header={<ExamHeader title={attempt.title} deadline={attempt.deadline} />}
+      footer={footer}
+    >
       <ExamWarning deadline={attempt.deadline} />
-      <QuestionStrip
-        answeredFlags={answeredFlags}
-        currentIndex={currentIndex}
-        onSelect={showQuestion}
-        onShowAll={() => openSheet('overview')}
-      />
+      {!isKeyboardVisible && (
+        <QuestionStrip
+          answeredFlags={answeredFlags}
+          currentIndex={currentIndex}
+          onSelect={showQuestion}
+          onShowAll={() => openSheet('overview')}
+        />
+      )}
       {question && <QuestionPage key={question.id} attempt={attempt} question={question} />}
       <Sheet
         isOpen={sheet.isOpen}
@@ -102,38 +109,6 @@ export function OpenAttempt({ attempt }: { attempt: LocalAttempt }) {
         )}
       </Sheet>
     </Screen>
-  );
-}
-
-function ExamHeader({ attempt }: { attempt: LocalAttempt }) {
-  const { t } = useTranslation();
-  const { dialogs } = useServices();
-  const navigation = useNavigation();
-
-  async function confirmLeaving(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
-      title: t('exams.taking.leaveTitle'),
-      message: t('exams.taking.leaveMessage'),
-      confirmLabel: t('exams.taking.leaveConfirm'),
-      cancelLabel: t('exams.taking.leaveCancel'),
-    });
-    // The deadline can pass while the dialog is open, and the result then replaces this screen.
-    if (isConfirmed && navigation.isFocused()) navigation.goBack();
-  }
-
-  return (
-    <StackHeader
-      title={attempt.title}
-      leading={
-        <IconButton
-          icon="close"
-          variant="plain"
-          accessibilityLabel={t('exams.taking.leave')}
-          onPress={confirmLeaving}
-        />
-      }
-      trailing={<ExamTimer deadline={attempt.deadline} />}
-    />
   );
 }
 

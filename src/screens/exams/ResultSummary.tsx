@@ -7,6 +7,7 @@ import { Banner } from '../../components/Banner';
 import { HeroCard } from '../../components/HeroCard';
 import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
+import { heroColors } from '../../config/colors';
 import { spacing } from '../../config/spacing';
 import { useSelectedStudent } from '../../context/StudentsContext';
 import { useFormat } from '../../hooks/useFormat';
@@ -23,7 +24,11 @@ export function ResultSummary({ attempt }: { attempt: Attempt }) {
   return (
     <>
       <HeroCard style={styles.hero}>
-        {score === null ? <PendingScore /> : <ScoreRing attempt={attempt} score={score} />}
+        {score === null ? (
+          <PendingScore attempt={attempt} />
+        ) : (
+          <ScoreRing attempt={attempt} score={score} />
+        )}
         <View style={styles.text}>
           <AppText variant="heading" color="onHero" align="center">
             {attempt.title}
@@ -35,11 +40,7 @@ export function ResultSummary({ attempt }: { attempt: Attempt }) {
           </AppText>
         </View>
       </HeroCard>
-      {state === 'in_progress' && <Banner icon="time" message={t('exams.result.endedMessage')} />}
       {state === 'expired' && <Banner icon="time" message={t('exams.result.expired')} />}
-      {attempt.isAwaitingMarking && (
-        <Banner icon="hourglass" message={t('exams.result.awaitingMessage')} />
-      )}
       {keysReleaseAt && (
         <Banner
           tone="primary"
@@ -75,16 +76,25 @@ function ScoreRing({ attempt, score }: { attempt: Attempt; score: number }) {
   );
 }
 
-function PendingScore() {
+function PendingScore({ attempt }: { attempt: Attempt }) {
   const { t } = useTranslation();
   return (
     <>
-      <ProgressRing isOnHero size={88} percentage={null}>
+      <ProgressRing isOnHero size={80} percentage={null}>
         <Icon name="hourglass-outline" size={36} color="onHero" />
       </ProgressRing>
-      <AppText variant="title" color="onHero" align="center">
-        {t('exams.awaitingMarking')}
-      </AppText>
+      <View style={styles.pendingText}>
+        <AppText variant="title" color="onHero" align="center">
+          {t('exams.awaitingMarking')}
+        </AppText>
+        <AppText variant="caption" color="onHeroSecondary" align="center">
+          {t(
+            attempt.isAwaitingMarking
+              ? 'exams.result.awaitingMessage'
+              : 'exams.result.endedMessage',
+          )}
+        </AppText>
+      </View>
     </>
   );
 }
@@ -92,5 +102,11 @@ function PendingScore() {
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xxl },
   text: { alignSelf: 'stretch' },
+  pendingText: {
+    alignSelf: 'stretch',
+    paddingBottom: spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: heroColors.track,
+  },
   score: { fontSize: 32, lineHeight: 40 },
 });

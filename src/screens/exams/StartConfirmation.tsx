@@ -50,7 +50,9 @@ export function StartConfirmation({ exam, onClose }: { exam: Exam; onClose: () =
           ]}
         />
       </Card>
-      {isShortened && <Banner icon="time" message={t('exams.start.shortened', closingTime)} />}
+      {isShortened && !problem && (
+        <Banner icon="time" message={t('exams.start.shortened', closingTime)} />
+      )}
       {problem && <Banner tone={isOnline ? 'danger' : 'warning'} message={problem} />}
       <AppText variant="caption" color="textSecondary" align="center">
         {t('exams.start.rules')}
