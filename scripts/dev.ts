@@ -32,8 +32,8 @@ const { result } = concurrently(
   [
     { command: `expo start dev --port ${EXPO_PORT}` },
     { command: `poetry run gunicorn dev.wsgi:app --bind 0.0.0.0:${DEV_API_PORT}`, cwd: 'server' },
-    { command: 'poetry run celery -A dev.worker worker --pool threads', cwd: 'server' },
-    { command: 'poetry run celery -A dev.worker beat', cwd: 'server' },
+    { command: 'poetry run celery --quiet -A dev.worker worker --pool threads', cwd: 'server' },
+    { command: 'poetry run celery --quiet -A dev.worker beat', cwd: 'server' },
   ],
   // Raw mode gives Expo the terminal, which its QR code and keyboard commands need.
   { raw: true, killOthersOn: ['failure', 'success'] },

@@ -1,5 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 
+import type { LinkedStudent } from '../api/types';
 import { useLinkedStudentsQuery } from '../hooks/useLinkedStudentsQuery';
 import { useRemovedStudentCleanup } from '../hooks/useRemovedStudentCleanup';
 import { useSignedInState } from './SessionContext';
@@ -16,7 +17,7 @@ export function StudentsProvider({ fallback, children }: StudentsProviderProps) 
   const { data } = useLinkedStudentsQuery();
 
   const students = useMemo(
-    () => data?.items.filter(({ id }) => session.studentIds.includes(id)) ?? [],
+    () => groupByChild(data?.items.filter(({ id }) => session.studentIds.includes(id)) ?? []),
     [data, session.studentIds],
   );
   const value = useMemo(() => {
@@ -28,4 +29,10 @@ export function StudentsProvider({ fallback, children }: StudentsProviderProps) 
   useRemovedStudentCleanup(students);
 
   return value ? <StudentsContext value={value}>{children}</StudentsContext> : fallback;
+}
+
+/** Makes each child's enrolments adjacent, and otherwise keeps the order of `students`. */
+function groupByChild(students: LinkedStudent[]): LinkedStudent[] {
+  const childIds = new Set(students.map(({ childId }) => childId));
+  return [...childIds].flatMap((id) => students.filter(({ childId }) => childId === id));
 }

@@ -77,9 +77,11 @@ export async function renderWithProviders(element: ReactElement, options: Render
 
 /** The innermost screen that the last navigation opened. */
 export function getLastNavigation() {
-  const route = navigationRef.getCurrentRoute();
-  if (route?.name !== 'Tabs') return { name: route?.name, params: route?.params };
-  return { name: route.params?.screen, params: route.params?.params };
+  const route: { name?: string; params?: object } = navigationRef.getCurrentRoute() ?? {};
+  if (route.name !== 'Tabs') return { name: route.name, params: route.params };
+  // Without a tab navigator, the tab and its params remain in the params of the `Tabs` route.
+  const tab: { screen?: string; params?: object } = route.params ?? {};
+  return { name: tab.screen, params: tab.params };
 }
 
 export async function storeSession(services: FakeServices, options: RenderOptions) {

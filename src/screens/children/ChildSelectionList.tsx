@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
@@ -76,6 +77,12 @@ export function ChildSelectionList({ selectedStudentId, onSelect }: ChildSelecti
 
 function RowStatus({ isSelected, unreadCount = 0 }: { isSelected: boolean; unreadCount?: number }) {
   const { t } = useTranslation();
-  if (isSelected) return <Icon name="checkmark-circle" size={24} color="primary" />;
+  if (isSelected) {
+    return (
+      <View testID="selected-mark">
+        <Icon name="checkmark-circle" size={24} color="primary" />
+      </View>
+    );
+  }
   return unreadCount > 0 && <Chip label={t('children.unreadCount', { count: unreadCount })} />;
 }

@@ -46,7 +46,11 @@ export function FamilyClassRow({ student, familyClass }: FamilyClassRowProps) {
           : t('family.until', { time: formatTime(familyClass.endTime) })
       }
       isStruckThrough={isCancelled}
-      leading={<RowLabel top={clock} bottom={period} emphasis="top" />}
+      leading={
+        <View style={styles.time}>
+          <RowLabel top={clock} bottom={period} emphasis="top" />
+        </View>
+      }
       trailing={<ClassStatusChip familyClass={familyClass} />}
       onPress={openSchedule}
       testID="family-class"
@@ -73,5 +77,6 @@ function ClassStatusChip({ familyClass }: { familyClass: FamilyClass }) {
 }
 
 const styles = StyleSheet.create({
+  time: { minWidth: 48 },
   overlap: { marginTop: spacing.xs },
 });

@@ -39,10 +39,14 @@ export function FamilyOverview() {
             })}
           </ListSection>
           <ListSection title={t('family.thisMonth')}>
-            {overview.enrolments.map((enrolment) => {
-              const student = studentsById.get(enrolment.studentId);
+            {students.map((student) => {
+              const enrolment = overview.enrolments.find(
+                ({ studentId }) => studentId === student.id,
+              );
               return (
-                student && <EnrolmentRow key={student.id} student={student} enrolment={enrolment} />
+                enrolment && (
+                  <EnrolmentRow key={student.id} student={student} enrolment={enrolment} />
+                )
               );
             })}
           </ListSection>

@@ -51,6 +51,14 @@ it('lists each child with the subject and the teacher', async () => {
   expect(row).toHaveTextContent(/Quran · Mr Mahmoud Ali/);
 });
 
+it('lists the enrolments of one child together', async () => {
+  const omarPhysics = createStudent({ id: 'omar-physics', childId: omar.childId });
+
+  await openSwitcher([omar, laila, omarPhysics]);
+
+  expect(screen.getAllByTestId('child-option')[2]).toHaveTextContent(/Laila Hassan/);
+});
+
 it("shows only child B's data when child A's response arrives last", async () => {
   let resolveFirstResponse = (_summary: object) => {};
   const firstResponse = new Promise<object>((resolve) => (resolveFirstResponse = resolve));
