@@ -7,14 +7,12 @@ import {
   getAttempts,
   getInstant,
   MINUTE_MS,
+  pressButton,
   relaunchOffline,
 } from './support/exams';
 import { expect, test } from './support/fixtures';
 import { openTab, signInAsStudent } from './support/signIn';
 import type { TestTeacher } from './support/teacher';
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 async function openStartConfirmation(
   page: Page,

@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/captureFixtures';
-import { createExam, getInstant, MINUTE_MS } from '../support/exams';
+import { createExam, getInstant, MINUTE_MS, pressButton } from '../support/exams';
 import { openTab, signInAsStudent } from '../support/signIn';
 import { getExamSample, takeExam } from './examSamples';
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).last().click();
 
 const openRow = (page: Page, title: string) =>
   page.getByRole('button').filter({ hasText: title }).last().click();

@@ -22,6 +22,11 @@ export const choiceQuestions: ExamRequest['questions'] = [
   },
 ];
 
+/** Of several matches, presses the last: a sheet's button follows the screen's. */
+export async function pressButton(page: Page, name: string) {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}
+
 export function getInstant(minutesFromNow: number): string {
   return new Date(Date.now() + minutesFromNow * MINUTE_MS).toISOString();
 }

@@ -100,6 +100,7 @@ export function createExamSync({ api, services, studentId, onSubmitted }: ExamSy
     serverClock,
     requests,
     submitAttempt,
+    getSubmissionError: submissionTask.getLastError,
 
     /** Reads what earlier launches stored. Must resolve before `tick` or `flush` is called. */
     async restore(): Promise<void> {

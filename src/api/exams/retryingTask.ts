@@ -8,6 +8,8 @@ export interface RetryingTask {
   run(): Promise<void>;
   /** Like `run`, but does nothing during the delay that follows a failure. */
   runIfDue(): Promise<void>;
+  /** The reason for which the last run failed, or null if it succeeded. */
+  getLastError(): unknown;
 }
 
 /** Runs `task` one call at a time, with exponential backoff after each rejection. */
@@ -15,13 +17,16 @@ export function createRetryingTask(clock: Clock, task: () => Promise<void>): Ret
   let currentRun: Promise<void> | null = null;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let retryTime = 0;
+  let lastError: unknown = null;
 
   function resetBackoff(): void {
     retryDelayMs = FIRST_RETRY_DELAY_MS;
     retryTime = 0;
+    lastError = null;
   }
 
-  function extendBackoff(): void {
+  function extendBackoff(error: unknown): void {
+    lastError = error;
     retryTime = clock.getMonotonicTime() + retryDelayMs;
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
@@ -43,5 +48,6 @@ export function createRetryingTask(clock: Clock, task: () => Promise<void>): Ret
     async runIfDue() {
       if (clock.getMonotonicTime() >= retryTime) await runOnce();
     },
+    getLastError: () => lastError,
   };
 }

@@ -158,6 +158,16 @@ describe('flushSubmissions', () => {
     expect(server.getSubmissions()).toEqual([{ answers, clientTimestamp: getInstant(10) }]);
   });
 
+  it('rejects when a submission cannot be sent', async () => {
+    const { phone } = await answerOffline();
+    phone.submitAttempt('attempt-1');
+    const services = await phone.kill();
+
+    const flush = flushSubmissions({ api: phone.api, services, studentId: 'student-1' });
+
+    await expect(flush).rejects.toMatchObject({ code: 'network' });
+  });
+
   it('uploads the answers of a running attempt and leaves it open', async () => {
     const { server, phone, network } = await answerOffline();
     const services = await phone.kill();
