@@ -16,7 +16,7 @@ export function Chip({ label, tone = 'primary', icon }: ChipProps) {
   const { colors } = useTheme();
   const foreground = tone === 'hero' ? 'onHero' : tone;
   const backgroundColor =
-    tone === 'hero' ? heroColors.track : getToneColors(colors, tone).background;
+    tone === 'hero' ? heroColors.chip : getToneColors(colors, tone).background;
 
   // The outer row keeps the chip at its content's width inside a column.
   return (

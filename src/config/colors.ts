@@ -55,6 +55,7 @@ export const heroColors = {
   textSecondary: '#D3E2F8',
   progress: '#6EE7B7',
   track: 'rgba(255, 255, 255, 0.18)',
+  chip: 'rgba(255, 255, 255, 0.12)',
   decoration: 'rgba(255, 255, 255, 0.06)',
 } as const;
 

@@ -5,8 +5,6 @@ import { createDateFormatters } from '../utils/createDateFormatters';
 import { createValueFormatters } from '../utils/createValueFormatters';
 import { useLocale } from './useLocale';
 
-export type Formatters = ReturnType<typeof useFormat>;
-
 export function useFormat() {
   const { t } = useTranslation();
   const { language, direction } = useLocale();

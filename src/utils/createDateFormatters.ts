@@ -19,6 +19,7 @@ const ENGLISH_PATTERNS = {
 };
 // Only the full name of an Arabic weekday has the article that a date needs.
 const ARABIC_PATTERNS = { ...ENGLISH_PATTERNS, weekdayDayMonth: 'EEEE d MMM' };
+const NO_BREAK_SPACE = '\u00A0';
 
 export type DateStyle = keyof typeof ENGLISH_PATTERNS;
 export type InstantStyle = 'time' | 'date' | 'dateTime' | 'full';
@@ -66,7 +67,8 @@ export function createDateFormatters(language: Language, t: TFunction) {
 
   function formatTime(time: string): string {
     const { clock, period } = formatTimeParts(time);
-    return `${clock} ${period}`;
+    // The Arabic period is one letter, which is unreadable alone on a new line.
+    return [clock, period].join(language === 'ar' ? NO_BREAK_SPACE : ' ');
   }
 
   function formatTimeRange(startTime: string, endTime: string): string {

@@ -8,6 +8,10 @@ it('writes an Arabic month with Western digits', () => {
   expect(arabic.formatMonth('2026-12')).toBe('ديسمبر 2026');
 });
 
+it('keeps an Arabic time and its period on one line', () => {
+  expect(arabic.formatTime('22:00')).toBe('10:00\u00A0م');
+});
+
 it('gives an Arabic weekday its article in a date', () => {
   expect(arabic.formatDate('2027-01-12', 'weekdayDayMonth')).toBe('الثلاثاء 12 يناير');
 });

@@ -8,6 +8,7 @@ import { StatRow } from '../../components/StatRow';
 import { attendanceAppearance } from '../../config/attendance';
 import { radii, spacing } from '../../config/spacing';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const RING_SIZE = 76;
 const STATUSES = ['present', 'late', 'absent'] as const;
@@ -15,10 +16,11 @@ const STATUSES = ['present', 'late', 'absent'] as const;
 export function AttendanceSummary({ attendance }: { attendance: MonthlyAttendance }) {
   const { t } = useTranslation();
   const { formatPercentage } = useFormat();
+  const isLargeText = useIsLargeText();
   const { percentage } = attendance;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrapped]}>
       <ProgressRing
         percentage={percentage}
         size={RING_SIZE}
@@ -52,5 +54,6 @@ export function AttendanceSummarySkeleton() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'center' },
   skeleton: { justifyContent: 'space-between' },
 });

@@ -23,14 +23,19 @@ export function FeesSummary({ fees }: FeesSummaryProps) {
 
   return (
     <View style={styles.summary}>
-      <View accessible style={styles.row}>
-        <AppText weight="medium" style={styles.amounts}>
+      <View accessible>
+        <View style={styles.row}>
+          <AppText variant="caption" color="textSecondary">
+            {t('fees.totalPaid')}
+          </AppText>
+          <BalanceChip fees={fees} />
+        </View>
+        <AppText weight="medium">
           {t('fees.paidOfDue', {
             paid: formatAmount(fees.totalPaid),
             due: formatMoney(fees.totalDue, fees.currency),
           })}
         </AppText>
-        <BalanceChip fees={fees} />
       </View>
       <ProgressBar
         percentage={getPaidPercentage(fees.totalPaid, fees.totalDue)}
@@ -64,5 +69,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  amounts: { maxWidth: '100%' },
 });
