@@ -15,6 +15,7 @@ function exportBundle(outputDirectory: string, ...flags: string[]): string[] {
   const args = ['expo', 'export', '--platform', 'ios', '--output-dir', outputDirectory, ...flags];
   execFileSync('npx', args, {
     env: { ...process.env, EXPO_OFFLINE: '1' },
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
   return readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
     .map((name) => path.join(outputDirectory, name))
