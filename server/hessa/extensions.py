@@ -9,6 +9,8 @@ from flask_socketio import SocketIO
 
 babel = Babel()
 limiter = Limiter(key_func=get_remote_address)
+# Only the login lockout uses the limiter, and directly, so no request needs its route check.
+limiter.request_filter(lambda: True)
 mail = Mail()
 migrate = Migrate()
 socketio = SocketIO()

@@ -11,6 +11,10 @@ from pydantic.json_schema import JsonSchemaMode, models_json_schema
 
 from hessa.schemas import RequestModel, ResponseModel
 
+APP_TAG_PREFIX = "App: "
+TEACHER_TAG_PREFIX = "Teacher: "
+SCHEME_NAMES_BY_TAG_PREFIX = {APP_TAG_PREFIX: "SessionToken", TEACHER_TAG_PREFIX: "TeacherApiKey"}
+
 ERROR_RESPONSE = {
     "description": "An error",
     "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}},
@@ -38,17 +42,26 @@ def build_component_schemas() -> dict[str, Any]:
     return dict(schema["$defs"])
 
 
+def complete_operation(operation: dict[str, Any]) -> None:
+    operation["responses"]["default"] = ERROR_RESPONSE
+    operation["security"] = [
+        {scheme_name: []}
+        for prefix, scheme_name in SCHEME_NAMES_BY_TAG_PREFIX.items()
+        if operation["tags"][0].startswith(prefix)
+    ]
+    if "requestBody" in operation:
+        operation["requestBody"]["required"] = True
+    for parameter in operation["parameters"]:
+        if parameter["in"] == "path":
+            parameter["name"] = to_camel(parameter["name"])
+
+
 def process_specification(specification: dict[str, Any] | str) -> dict[str, Any]:
     assert isinstance(specification, dict), "SPEC_FORMAT must be json"
     specification["components"]["schemas"] = build_component_schemas()
     for operations in specification["paths"].values():
         for operation in operations.values():
-            operation["responses"]["default"] = ERROR_RESPONSE
-            if "requestBody" in operation:
-                operation["requestBody"]["required"] = True
-            for parameter in operation["parameters"]:
-                if parameter["in"] == "path":
-                    parameter["name"] = to_camel(parameter["name"])
+            complete_operation(operation)
     specification["paths"] = {
         re.sub(r"\{(\w+)\}", lambda match: f"{{{to_camel(match[1])}}}", path): operations
         for path, operations in sorted(specification["paths"].items())
@@ -59,9 +72,12 @@ def process_specification(specification: dict[str, Any] | str) -> dict[str, Any]
 def configure_openapi(app: APIFlask) -> None:
     app.config.update(
         OPENAPI_VERSION="3.1.0",
+        SECURITY_SCHEMES={
+            name: {"type": "http", "scheme": "bearer"}
+            for name in SCHEME_NAMES_BY_TAG_PREFIX.values()
+        },
         AUTO_SERVERS=False,
         AUTO_404_RESPONSE=False,
-        AUTO_AUTH_ERROR_RESPONSE=False,
         AUTO_VALIDATION_ERROR_RESPONSE=False,
     )
     app.spec_processor(process_specification)

@@ -3,6 +3,8 @@
 import re
 from uuid import uuid4
 
+import pytest
+
 from tests.clients import list_routes
 
 PUBLIC_ROUTES = {"POST /auth/login", "GET /health/live", "GET /health/ready"}
@@ -20,6 +22,17 @@ def test_every_other_route_needs_a_token(app):
     open_routes = find_routes_without_401(app.test_client(), list_routes(app))
 
     assert open_routes == PUBLIC_ROUTES
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_code"),
+    [("/students", "session_expired"), ("/teacher/profile", "invalid_api_key")],
+)
+@pytest.mark.parametrize("header", ["", "Basic YTpi", "Bearer a=b", "Bearer é"])
+def test_unusable_authorization_header_gets_the_error_shape(app, path, expected_code, header):
+    response = app.test_client().get(path, headers={"Authorization": header})
+
+    assert response.json["code"] == expected_code
 
 
 def test_session_token_opens_no_teacher_route(app, parent_client):

@@ -3,52 +3,48 @@
 from typing import cast
 from uuid import UUID
 
-from apiflask import APIBlueprint, HTTPTokenAuth
-from flask import request
+from apiflask import APIBlueprint
+from flask import g, request
 
 from hessa.auth.access import CurrentSession, authenticate_session
+from hessa.openapi import APP_TAG_PREFIX, TEACHER_TAG_PREFIX
 from hessa.students.enrolment import Enrolment
 from hessa.teachers.models import Teacher
 from hessa.teachers.service import authenticate_teacher
 
 
-def verify_session_token(token: str | None) -> CurrentSession:
-    return authenticate_session(token or "")
+def get_bearer_token() -> str:
+    authorization = request.authorization
+    return (authorization.token or "") if authorization and authorization.type == "bearer" else ""
 
 
-def verify_api_key(api_key: str | None) -> Teacher:
-    return authenticate_teacher(api_key or "", for_write=request.method != "GET")
+# Flask answers OPTIONS itself, without calling the route.
+def require_session() -> None:
+    if request.method != "OPTIONS":
+        g.session = authenticate_session(get_bearer_token())
 
 
-session_auth = HTTPTokenAuth(security_scheme_name="SessionToken")
-session_auth.verify_token(verify_session_token)
-teacher_auth = HTTPTokenAuth(security_scheme_name="TeacherApiKey")
-teacher_auth.verify_token(verify_api_key)
-
-
-def require_authentication(blueprint: APIBlueprint, auth: HTTPTokenAuth) -> APIBlueprint:
-    @blueprint.before_request
-    @blueprint.auth_required(auth)
-    def authenticate_request() -> None:
-        """The auth_required decorator performs the check."""
-
-    return blueprint
+def require_teacher() -> None:
+    if request.method != "OPTIONS":
+        g.teacher = authenticate_teacher(get_bearer_token(), for_write=request.method != "GET")
 
 
 def create_app_blueprint(name: str) -> APIBlueprint:
-    blueprint = APIBlueprint(name, __name__, tag=f"App: {name}")
-    return require_authentication(blueprint, session_auth)
+    blueprint = APIBlueprint(name, __name__, tag=APP_TAG_PREFIX + name)
+    blueprint.before_request(require_session)
+    return blueprint
 
 
 def create_teacher_blueprint(name: str) -> APIBlueprint:
     blueprint = APIBlueprint(
-        f"teacher_{name}", __name__, tag=f"Teacher: {name}", url_prefix="/teacher"
+        f"teacher_{name}", __name__, tag=TEACHER_TAG_PREFIX + name, url_prefix="/teacher"
     )
-    return require_authentication(blueprint, teacher_auth)
+    blueprint.before_request(require_teacher)
+    return blueprint
 
 
 def get_current_session() -> CurrentSession:
-    return cast(CurrentSession, session_auth.current_user)
+    return cast(CurrentSession, g.session)
 
 
 def get_enrolment(student_id: UUID) -> Enrolment:
@@ -56,4 +52,4 @@ def get_enrolment(student_id: UUID) -> Enrolment:
 
 
 def get_current_teacher() -> Teacher:
-    return cast(Teacher, teacher_auth.current_user)
+    return cast(Teacher, g.teacher)

@@ -10,7 +10,7 @@ from hessa.auth.schemas import AddChildRequest, LoginRequest, SessionResponse
 from hessa.students.schemas import LinkedStudentResponse
 from hessa.students.service import describe_students
 
-public_blueprint = APIBlueprint("login", __name__, tag="App: login")
+public_blueprint = APIBlueprint("login", __name__)
 blueprint = create_app_blueprint("auth")
 
 

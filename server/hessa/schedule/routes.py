@@ -11,7 +11,7 @@ from hessa.schedule.schemas import CalendarSubscriptionResponse, ScheduleQuery, 
 
 blueprint = create_app_blueprint("schedule")
 # Calendar clients send no Authorization header, so the feed's token is part of its path.
-feed_blueprint = APIBlueprint("calendar", __name__, tag="App: calendar")
+feed_blueprint = APIBlueprint("calendar", __name__)
 
 
 @blueprint.get("/students/<uuid:student_id>/schedule")
