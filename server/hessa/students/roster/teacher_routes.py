@@ -12,8 +12,8 @@ from hessa.uploads import FileUploadRequest, limit_upload_size
 
 blueprint = create_teacher_blueprint("roster")
 
-XLSX_CONTENT: dict[str, dict[str, Any]] = {
-    XLSX_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}
+XLSX_RESPONSES: dict[int | str, dict[str, Any]] = {
+    200: {"content": {XLSX_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}}
 }
 
 
@@ -22,7 +22,7 @@ XLSX_CONTENT: dict[str, dict[str, Any]] = {
 @blueprint.input(RosterImportQuery, location="query")
 @blueprint.input(FileUploadRequest, location="files")
 @blueprint.output(RosterImportResponse)
-@blueprint.doc(responses={200: {"content": XLSX_CONTENT}})
+@blueprint.doc(responses=XLSX_RESPONSES)
 def import_roster(
     query_data: RosterImportQuery, files_data: FileUploadRequest
 ) -> RosterImportResponse | Response:
