@@ -1,6 +1,7 @@
 import { getMonth, shiftMonth } from '../src/utils/dates';
 import { createAnnouncer } from './support/announcements';
 import { setDeviceConditions, tapPush } from './support/device';
+import { apiUrl } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { getSentPushes, registerDevice, waitForPush, waitForSuccess } from './support/pushes';
 import { addChild, signInAsParent, signInAsStudent } from './support/signIn';
@@ -67,9 +68,9 @@ test('"Read all" made offline reaches the server on reconnect', async ({
 
   const receipt = waitForSuccess(page, 'POST', '/notifications/read-all');
   await context.setOffline(false);
-  await receipt;
 
-  const inbox = await waitForSuccess(page, 'GET', '/notifications');
+  const { authorization = '' } = await (await receipt).request().allHeaders();
+  const inbox = await fetch(`${apiUrl}/notifications`, { headers: { authorization } });
   expect(await inbox.json()).toMatchObject({ unreadCount: 0 });
 });
 

@@ -1,6 +1,8 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import type { InboxItem, InboxPage } from '../../api/notifications/types';
+import type { Schemas } from '../../api/types';
 import type { PushMessage } from '../../services/types';
+import { TODAY } from './factories';
 
 export const INBOX_ROUTE = 'GET /notifications';
 export const READ_ROUTE = 'POST /notifications/{notificationId}/read';
@@ -45,4 +47,30 @@ export function createServicesAt(instant: string) {
   const services = createFakeServices();
   services.clock.shiftWallTime(Date.parse(instant) - Date.now());
   return services;
+}
+
+export function createCancellation(): Schemas['ClassExceptionResponse'] {
+  return {
+    id: 'exception-1',
+    type: 'cancelled',
+    groupId: 'group-1',
+    slotId: 'slot-1',
+    date: TODAY,
+    startTime: null,
+    endTime: null,
+    reason: 'Travelling',
+  };
+}
+
+export function createExamEvent(): Schemas['ExamResponse'] {
+  return {
+    id: 'exam-1',
+    groupId: 'group-1',
+    title: 'Linear functions',
+    opensAt: '2027-01-11T08:00:00Z',
+    closesAt: '2027-01-12T08:00:00Z',
+    durationMin: 10,
+    questionCount: 8,
+    maxScore: 20,
+  };
 }

@@ -58,11 +58,7 @@ export function NotificationsScreen() {
             sections={groupByDay(items)}
             getItemKey={(item) => item.id}
             renderItem={(item) => (
-              <NotificationRow
-                item={item}
-                description={item.body}
-                timeLabel={formatClockTime(item)}
-              />
+              <NotificationRow item={item} hasStudentLabel timeLabel={formatClockTime(item)} />
             )}
             emptyState={
               <EmptyState

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
+import { Switch } from 'react-native-paper';
 
 import { NOTIFICATION_TYPES, type NotificationType } from '../../api/notifications/types';
 import { AppText } from '../../components/AppText';
@@ -14,7 +14,7 @@ import { typeAppearance } from './notificationAppearance';
 
 export function PushTypeSwitches() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { preferences, updatePreferences } = usePushPreferences();
   const hasRegistrationFailed = useHasRegistrationFailed();
   if (!preferences) return null;
@@ -41,7 +41,8 @@ export function PushTypeSwitches() {
                 aria-label={t(`notifications.types.${type}`)}
                 value={enabledTypes.includes(type)}
                 onValueChange={(isEnabled) => setTypeEnabled(type, isEnabled)}
-                trackColor={{ true: colors.primary }}
+                color={colors.primary}
+                theme={{ dark: isDark }}
               />
             }
           />

@@ -17,7 +17,7 @@ export function RecentNotifications({ studentId }: { studentId?: string }) {
         <NotificationRow
           key={item.id}
           item={item}
-          description={studentId ? item.detail : item.body}
+          hasStudentLabel={studentId === undefined}
           timeLabel={formatAge(item)}
         />
       ))}

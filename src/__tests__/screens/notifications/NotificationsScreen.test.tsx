@@ -51,6 +51,20 @@ it('shows only unread items in bold', async () => {
   });
 });
 
+it('names the date of attendance only if it was entered on a later day', async () => {
+  const lateEntry = createInboxItem({
+    id: 'notification-3',
+    date: '2027-01-09',
+    detail: 'Sat 9 Jan',
+  });
+  fakeApi.on(INBOX_ROUTE, createInboxPage([absence, lateEntry]));
+
+  await renderWithProviders(<NotificationsScreen />);
+
+  expect(await screen.findByText(lateEntry.detail)).toBeVisible();
+  expect(screen.queryByText(absence.detail)).toBeNull();
+});
+
 it('loads the next page at the end of the list', async () => {
   fakeApi.on(INBOX_ROUTE, ({ query }) =>
     query.cursor === 'page-2'

@@ -51,5 +51,5 @@ it.each([
     services: createServicesAt(currentTime),
   });
 
-  expect(await screen.findByText(`Mon 11 Jan · ${expectedLabel}`)).toBeVisible();
+  expect(await screen.findByText(expectedLabel)).toBeVisible();
 });

@@ -1,6 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import type { Schemas } from '../../../api/types';
 import { returnToForeground, setOnline, signOutFromHome } from '../../support/appActions';
 import {
   createClass,
@@ -11,7 +10,13 @@ import {
 } from '../../support/factories';
 import { fakeApi } from '../../support/fakeApi';
 import { getSocket } from '../../support/fakeSocket';
-import { createInboxItem, createInboxPage, INBOX_ROUTE } from '../../support/notificationFactories';
+import {
+  createCancellation,
+  createExamEvent,
+  createInboxItem,
+  createInboxPage,
+  INBOX_ROUTE,
+} from '../../support/notificationFactories';
 import {
   createAttendanceRecord,
   createGradePage,
@@ -27,26 +32,8 @@ const ATTENDANCE_ROUTE = 'GET /students/{studentId}/attendance';
 const GRADES_ROUTE = 'GET /students/{studentId}/grades';
 const EXAMS_ROUTE = 'GET /students/{studentId}/exams';
 
-const cancellation: Schemas['ClassExceptionResponse'] = {
-  id: 'exception-1',
-  type: 'cancelled',
-  groupId: 'group-1',
-  slotId: 'slot-1',
-  date: TODAY,
-  startTime: null,
-  endTime: null,
-  reason: 'Travelling',
-};
-const exam: Schemas['ExamResponse'] = {
-  id: 'exam-1',
-  groupId: 'group-1',
-  title: 'Linear functions',
-  opensAt: '2027-01-11T08:00:00Z',
-  closesAt: '2027-01-12T08:00:00Z',
-  durationMin: 10,
-  questionCount: 8,
-  maxScore: 20,
-};
+const cancellation = createCancellation();
+const exam = createExamEvent();
 
 function receiveEvent(eventName: string, payload: object) {
   act(() => void getSocket().emit(eventName, payload));
