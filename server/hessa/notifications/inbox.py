@@ -15,6 +15,7 @@ from hessa.notifications.presentation import describe_notification
 from hessa.notifications.schemas import InboxQuery, InboxResponse
 from hessa.pagination import decode_cursor, split_page
 from hessa.students.events import emit_record_changed
+from hessa.teachers.models import Teacher
 
 PAGE_SIZE = 30
 
@@ -107,4 +108,12 @@ def read_notification(
 
 
 def read_all_notifications(session: CurrentSession, through: datetime) -> None:
+    # A teacher's write holds the teacher's row, and may lock these notifications in another order.
+    teacher_ids = [enrolment.teacher_id for enrolment in session.enrolments.values()]
+    db.session.execute(
+        select(Teacher.id)
+        .where(Teacher.id.in_(teacher_ids))
+        .order_by(Teacher.id)
+        .with_for_update(read=True)
+    )
     mark_read(session, Notification.created_at <= through)

@@ -61,6 +61,11 @@ def format_clock_time(clock_time: time) -> str:
     return format_time(clock_time, "h:mm a", rebase=False)
 
 
+def format_score(score: float) -> str:
+    """A score has at most 8 digits, and is written the same in both languages."""
+    return f"{score:.8g}"
+
+
 def format_user_text(text: str) -> str:
     """Return text as one short line that cannot reorder the sentence around it."""
     line = "".join(

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from zoneinfo import ZoneInfo
 
-from flask_babel import format_date, format_decimal
+from flask_babel import format_date
 
 from hessa.notifications.drafts import (
     AttendanceParameters,
@@ -15,6 +15,7 @@ from hessa.notifications.drafts import (
 from hessa.notifications.localization import (
     format_clock_time,
     format_day,
+    format_score,
     format_user_text,
     gettext,
     ngettext,
@@ -61,8 +62,8 @@ def build_grade_title(parameters: GradeParameters, name: str) -> str:
         template = gettext("%(name)s got %(score)s / %(max_score)s")
     return template % {
         "name": name,
-        "score": format_decimal(parameters.score),
-        "max_score": format_decimal(parameters.max_score),
+        "score": format_score(parameters.score),
+        "max_score": format_score(parameters.max_score),
     }
 
 

@@ -1,11 +1,15 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from uuid import uuid4
+
+from sqlalchemy import text
 
 from hessa.notifications.inbox import PAGE_SIZE
 from tests.clients import log_in_parent
 from tests.factories import build_grade, create_grade, create_student, record_attendance
 from tests.fakes import record_events
 from tests.notifications.factories import get_inbox, list_notifications, read_notification
+from tests.processes import wait_until
 
 ONE_MINUTE = timedelta(minutes=1)
 
@@ -181,3 +185,17 @@ def test_read_tells_other_devices(teacher_client, student, parent_client, monkey
 
     payload = {"studentId": student.id, "resource": "notifications"}
     assert events == [("record.changed", payload, [student.id])]
+
+
+def test_read_all_waits_for_a_write_of_the_teacher(engine, parent_client):
+    select_blocked = text(
+        "SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    body = {"through": "2027-02-01T00:00:00Z"}
+
+    with ThreadPoolExecutor() as executor, engine.begin() as connection:
+        connection.execute(text("SELECT 1 FROM teachers FOR NO KEY UPDATE"))
+        pending_response = executor.submit(parent_client.post, "/notifications/read-all", json=body)
+        wait_until(lambda: connection.scalar(select_blocked))
+
+    assert pending_response.result().status_code == 204

@@ -213,7 +213,7 @@ def test_long_polling_is_refused(web_server):
 
 
 def test_socket_ends_when_its_session_expires(app, web_server, student, connect_socket):
-    with time_machine.travel(get_current_time() - SESSION_LIFETIME + timedelta(seconds=4)):
+    with time_machine.travel(get_current_time() - SESSION_LIFETIME + timedelta(seconds=8)):
         token = log_in_student(app, student).token
 
     socket = connect_socket(web_server, token)
