@@ -90,7 +90,10 @@ LoginCode = Annotated[str, Field(max_length=50), AfterValidator(normalize_code)]
 Month = Annotated[str, Field(pattern=MONTH_PATTERN)]
 DateInput = Annotated[date, Field(ge=date(2000, 1, 1), lt=date(2100, 1, 1))]
 InstantInput = Annotated[
-    AwareDatetime, Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(2100, 1, 1, tzinfo=UTC))
+    AwareDatetime,
+    Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(2100, 1, 1, tzinfo=UTC)),
+    # PostgreSQL refuses some offsets that ISO 8601 allows.
+    AfterValidator(lambda instant: instant.astimezone(UTC)),
 ]
 ClockTimeInput = Annotated[time, BeforeValidator(parse_clock_time), CLOCK_TIME_SCHEMA]
 MoneyInput = Annotated[Decimal, Field(max_digits=12, decimal_places=2)]

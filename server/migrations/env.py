@@ -2,10 +2,17 @@
 
 from alembic import context
 from flask import current_app
+from sqlalchemy.exc import OperationalError
 
 from hessa.database import Base, db
+from hessa.errors import UnavailableError
 
-with db.engine.connect() as connection:
+try:
+    connection = db.engine.connect()
+except OperationalError:
+    raise SystemExit(UnavailableError("PostgreSQL", "DATABASE_URL").message) from None
+
+with connection:
     context.configure(
         connection=connection,
         target_metadata=Base.metadata,

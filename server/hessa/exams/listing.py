@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
+from pydantic import TypeAdapter
 from sqlalchemy import and_, bindparam, select, tuple_, union, union_all
 
 from hessa.database import AnyRow, db, fetch_rows
@@ -12,11 +12,12 @@ from hessa.dates import get_current_time
 from hessa.exams.models import Attempt, Exam
 from hessa.exams.schemas import ExamResponse, ExamStatus, StudentExamResponse, StudentExamsResponse
 from hessa.pagination import PageQuery, decode_cursor, split_page
+from hessa.schemas import InstantInput
 from hessa.students.enrolment import Enrolment
 
 PAGE_SIZE = 100
 
-SORT_KEY_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
+SORT_KEY_ADAPTER = TypeAdapter(tuple[InstantInput, UUID])
 FIRST_PAGE_SORT_KEY = (datetime.max.replace(tzinfo=UTC), UUID(int=0))
 
 IS_GROUP_EXAM = Exam.group_id == bindparam("group_id")

@@ -5,7 +5,7 @@ from datetime import UTC, date, datetime
 from typing import get_args
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
+from pydantic import TypeAdapter
 from sqlalchemy import Text, bindparam, func, select, true, tuple_
 
 from hessa.database import fetch_models, fetch_rows, get_columns, matches_any
@@ -14,13 +14,14 @@ from hessa.grades.models import Grade, GradeKind
 from hessa.grades.schemas import GradeResponse, GradesQuery, StudentGradesResponse, TrendDirection
 from hessa.pagination import decode_cursor, split_page
 from hessa.percentages import round_half_up
+from hessa.schemas import InstantInput
 from hessa.students.models import Student
 
 PAGE_SIZE = 50
 TREND_LENGTH = 12
 STEADY_MARGIN_PERCENT = 3
 
-SORT_KEY_ADAPTER = TypeAdapter(tuple[date, AwareDatetime, UUID])
+SORT_KEY_ADAPTER = TypeAdapter(tuple[date, InstantInput, UUID])
 FIRST_PAGE_SORT_KEY = (date.max, datetime.max.replace(tzinfo=UTC), UUID(int=0))
 
 GRADE_COLUMNS = get_columns(Grade, GradeResponse)

@@ -67,3 +67,9 @@ def test_concurrent_payments_get_distinct_receipt_numbers(app, teacher_client, s
         payments = list(executor.map(lambda client: create_payment(client, student, "5"), clients))
 
     assert len({payment.receiptNo for payment in payments}) == 8
+
+
+def test_payment_time_with_any_offset_is_stored_in_utc(teacher_client, student):
+    payment = create_payment(teacher_client, student, "5", paidAt="2027-01-05T00:00:00+23:00")
+
+    assert payment.paidAt == "2027-01-04T01:00:00Z"
