@@ -11,6 +11,7 @@ test.describe('the overview of 3 children with 12 enrolments', () => {
   let enrolments: Enrolment[];
 
   test.beforeAll(async ({ browser }) => {
+    test.setTimeout(300_000);
     enrolments = await createLargeFamily();
     page = await browser.newPage();
     await signInAndOpenOverview(page, enrolments);

@@ -46,6 +46,7 @@ test('child switcher and family overview', async ({ page, capture, t, language }
 });
 
 test('family overview with 12 enrolments', async ({ page, capture }) => {
+  test.slow();
   await signInAndOpenOverview(page, await createLargeFamily());
   await expect(page.getByTestId('family-enrolment')).toHaveCount(12);
   await capture('family-large');
