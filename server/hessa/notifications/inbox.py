@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
+from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, bindparam, case, func, select, tuple_, update
 
 from hessa.auth.access import CurrentSession
@@ -14,12 +14,13 @@ from hessa.notifications.models import Notification
 from hessa.notifications.presentation import describe_notification
 from hessa.notifications.schemas import InboxQuery, InboxResponse
 from hessa.pagination import decode_cursor, split_page
+from hessa.schemas import InstantInput
 from hessa.students.events import emit_record_changed
 from hessa.teachers.models import Teacher
 
 PAGE_SIZE = 30
 
-SORT_KEY_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
+SORT_KEY_ADAPTER = TypeAdapter(tuple[InstantInput, UUID])
 FIRST_PAGE_SORT_KEY = (datetime.max.replace(tzinfo=UTC), UUID(int=0))
 
 READ_AT_COLUMNS = {"parent": Notification.parent_read_at, "student": Notification.student_read_at}

@@ -199,3 +199,11 @@ def test_read_all_waits_for_a_write_of_the_teacher(engine, parent_client):
         wait_until(lambda: connection.scalar(select_blocked))
 
     assert pending_response.result().status_code == 204
+
+
+def test_time_with_an_offset_that_postgresql_lacks_is_accepted(parent_client):
+    body = {"through": "2027-01-11T10:00:00+23:00"}
+
+    response = parent_client.post("/notifications/read-all", json=body)
+
+    assert response.status_code == 204
