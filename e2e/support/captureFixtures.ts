@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { i18n, type Language } from '../../src/i18n';
@@ -34,22 +35,30 @@ export const test = baseTest.extend<CaptureOptions & CaptureFixtures>({
 
   async capture({ page }, provide, { project }) {
     await provide(async (name) => {
-      const options = {
+      await waitUntilStable(page);
+      await page.screenshot({
         path: path.join(captureDirectory, `${name}.${project.name}.png`),
         animations: 'disabled',
-      } as const;
-      // Sheets animate in JavaScript, which the `animations` option does not stop.
-      let previousImage = await page.screenshot(options);
-      await expect
-        .poll(async () => {
-          const image = await page.screenshot(options);
-          const isStable = image.equals(previousImage);
-          previousImage = image;
-          return isStable;
-        })
-        .toBe(true);
+      });
     });
   },
 });
+
+/** Sheets animate in JavaScript, which the `animations` option does not stop. */
+async function waitUntilStable(page: Page): Promise<void> {
+  // An exam's countdown never stops changing, so the comparison leaves it out.
+  const takeImage = () =>
+    page.screenshot({ animations: 'disabled', style: '[role=timer] { display: none !important }' });
+
+  let previousImage = await takeImage();
+  await expect
+    .poll(async () => {
+      const image = await takeImage();
+      const isStable = image.equals(previousImage);
+      previousImage = image;
+      return isStable;
+    })
+    .toBe(true);
+}
 
 export { expect };
