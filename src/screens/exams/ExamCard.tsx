@@ -16,7 +16,7 @@ interface ExamCardProps extends PropsWithChildren {
 export function ExamCard({ children, ...rowProps }: ExamCardProps) {
   return (
     <Card style={styles.card}>
-      <ListRow {...rowProps} titleLineCount={2} leading={<IconTile icon="document-text" />} />
+      <ListRow {...rowProps} leading={<IconTile icon="document-text" />} />
       <View style={styles.content}>{children}</View>
     </Card>
   );

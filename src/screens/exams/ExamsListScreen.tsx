@@ -1,15 +1,17 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { getExamsQuery } from '../../api/exams/examQueries';
 import type { Exam } from '../../api/exams/types';
+import { Card } from '../../components/Card';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { ListSkeleton, Skeleton } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
-import { radii } from '../../config/spacing';
+import { radii, sizes, spacing } from '../../config/spacing';
 import { useExamSync } from '../../context/ExamSyncContext';
 import { useSelectedStudent } from '../../context/StudentsContext';
 import { useLocale } from '../../hooks/useLocale';
@@ -70,9 +72,18 @@ function ExamsSkeleton() {
   return (
     <>
       <Skeleton width={88} height={16} />
-      <Skeleton height={176} radius={radii.card} />
+      <Card style={styles.cardSkeleton}>
+        <Skeleton width="55%" height={20} />
+        <Skeleton width="70%" height={14} />
+        <Skeleton width="80%" height={24} radius={radii.card} />
+        <Skeleton height={sizes.control} radius={radii.control} />
+      </Card>
       <Skeleton width={88} height={16} />
       <ListSkeleton hasLeading />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  cardSkeleton: { gap: spacing.md },
+});
