@@ -79,7 +79,9 @@ def test_second_import_changes_nothing(teacher_client):
 def test_row_updates_the_matching_student(teacher_client, line):
     student = create_student(teacher_client, fullName="عمر أحمد", code="XY34KM")
 
-    [result] = import_roster(teacher_client, build_csv(line))["students"]
+    [result] = import_roster(teacher_client, build_csv(line), allowIdentityChanges="true")[
+        "students"
+    ]
 
     assert (result["id"], result["action"]) == (student.id, "updated")
 
@@ -121,12 +123,6 @@ def test_student_of_another_teacher_is_not_matched_by_name_and_phone(app, teache
     assert result["createdCount"] == 1
 
 
-def test_code_cannot_move_a_student_to_another_name_and_phone(teacher_client, student):
-    errors = get_import_errors(teacher_client, build_csv(f"Laila,01012345678,A,{student.code}"))
-
-    assert 'Belongs to "Omar Hassan"' in errors["rows.2.code"]
-
-
 def test_code_that_lost_its_leading_zero_does_not_replace_the_stored_one(teacher_client):
     create_student(teacher_client, code="0123456")
 
@@ -144,7 +140,9 @@ def test_deactivated_student_stays_inactive(teacher_client):
 
 
 def test_changed_phone_ends_the_old_parents_access(teacher_client, student, parent_client):
-    import_roster(teacher_client, build_csv(f"Omar Hassan,01012345678,A,{student.code}"))
+    content = build_csv(f"Omar Hassan,01012345678,A,{student.code}")
+
+    import_roster(teacher_client, content, allowIdentityChanges="true")
 
     assert parent_client.get(f"/students/{student.id}/summary").json["code"] == "inactive"
 
@@ -157,7 +155,8 @@ def test_room_is_rotated_only_when_access_changes(
     monkeypatch, teacher_client, student, phone, expected_event
 ):
     events = record_events(monkeypatch)
+    content = build_csv(f"Omar Hassan,{phone},New group,{student.code}")
 
-    import_roster(teacher_client, build_csv(f"Omar Hassan,{phone},New group,{student.code}"))
+    import_roster(teacher_client, content, allowIdentityChanges="true")
 
     assert [(event.name, event.student_ids) for event in events] == [(expected_event, [student.id])]

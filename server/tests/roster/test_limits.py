@@ -42,7 +42,9 @@ def test_phones_are_updated_with_no_per_row_statement(teacher_client, record_sta
     import_roster(teacher_client, build_large_csv(500))
 
     with record_statements() as statements:
-        result = import_roster(teacher_client, build_large_csv(500, phone_prefix="0101"))
+        result = import_roster(
+            teacher_client, build_large_csv(500, phone_prefix="0101"), allowIdentityChanges="true"
+        )
 
     assert result["updatedCount"] == 500
     assert len(statements) <= 6

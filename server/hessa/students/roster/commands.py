@@ -31,6 +31,11 @@ def create_output_file(path: Path, content: bytes) -> None:
 @click.argument("teacher_id", type=click.UUID)
 @click.argument("file", type=click.File("rb"))
 @click.option("--dry-run", is_flag=True, help="Validate and report, but store nothing.")
+@click.option(
+    "--allow-identity-changes",
+    is_flag=True,
+    help="Let a row change the name or the phone of the student who has its code.",
+)
 @click.option("--sheet", help="The sheet to read, when several hold a roster.")
 @click.option(
     "--output",
@@ -38,7 +43,12 @@ def create_output_file(path: Path, content: bytes) -> None:
     help="Write the students and their codes to this new XLSX file instead of printing JSON.",
 )
 def import_roster(
-    teacher_id: UUID, file: BinaryIO, dry_run: bool, sheet: str | None, output: Path | None
+    teacher_id: UUID,
+    file: BinaryIO,
+    dry_run: bool,
+    allow_identity_changes: bool,
+    sheet: str | None,
+    output: Path | None,
 ) -> None:
     """Create or update a teacher's students from a CSV or XLSX file: every row, or none."""
     teacher = db.session.get(Teacher, teacher_id, with_for_update={"key_share": True})
@@ -46,7 +56,13 @@ def import_roster(
         raise click.ClickException(f"Teacher {teacher_id} was not found.")
     content = file.read(MAX_ROSTER_BYTES + 1)
     try:
-        result = service.import_roster(teacher, content, sheet_name=sheet, is_dry_run=dry_run)
+        result = service.import_roster(
+            teacher,
+            content,
+            sheet_name=sheet,
+            is_dry_run=dry_run,
+            allow_identity_changes=allow_identity_changes,
+        )
     except InvalidFieldsError as error:
         causes_by_path = cast(dict[str, str], error.details["fields"])
         lines = [f"{path}: {cause}" for path, cause in causes_by_path.items()]

@@ -1,7 +1,7 @@
 """Pairs each roster row with the student that it describes: by code, else by name and phone."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Sequence, Set
 from uuid import UUID
 
 from hessa.database import AnyRow
@@ -28,10 +28,33 @@ def report_repeated_rows(roster: Roster) -> None:
             roster.add_error(row.number, "code", f"Repeats the code of row {first_row.number}")
 
 
+def find_identity_error(
+    row: RosterRow, owner: AnyRow, identities: Set[Identity], *, allow_identity_changes: bool
+) -> str | None:
+    """Check a row against the owner of its code.
+
+    A mistyped code would hand the owner's records to another child. A new sibling's row looks like
+    a corrected name, and a new namesake's like a changed phone, so both need the caller's consent.
+    """
+    is_same_name = build_name_key(row.full_name) == build_name_key(owner.full_name)
+    is_same_phone = row.parent_phone == owner.parent_phone
+    if is_same_name and is_same_phone:
+        return None
+    prefix = f'Belongs to "{owner.full_name}", {owner.parent_phone}'
+    if build_identity(row) in identities:
+        return f"{prefix}. Another student has this row's name and phone. Correct the code"
+    if not is_same_name and not is_same_phone:
+        return f"{prefix}, whose name and phone both differ. Correct the code"
+    if not allow_identity_changes:
+        return f"{prefix}. Correct the row, or import with allowIdentityChanges to store the change"
+    return None
+
+
 def match_by_code(
-    roster: Roster, teacher_id: UUID, students: Sequence[AnyRow]
+    roster: Roster, teacher_id: UUID, students: Sequence[AnyRow], *, allow_identity_changes: bool
 ) -> dict[int, AnyRow]:
     students_by_code = {student.code: student for student in students}
+    identities = {build_identity(item) for item in students if item.teacher_id == teacher_id}
     students_by_row = {}
     for row in roster.rows:
         student = students_by_code.get(row.code)
@@ -39,11 +62,9 @@ def match_by_code(
             continue
         if student.teacher_id != teacher_id:
             roster.add_error(row.number, "code", "Already in use. Change it, or leave it empty")
-        # A mistyped code would otherwise hand one child's records to another family.
-        elif row.parent_phone != student.parent_phone and (
-            build_name_key(row.full_name) != build_name_key(student.full_name)
+        elif cause := find_identity_error(
+            row, student, identities, allow_identity_changes=allow_identity_changes
         ):
-            cause = f'Belongs to "{student.full_name}", whose name and phone both differ'
             roster.add_error(row.number, "code", cause)
         else:
             students_by_row[row.number] = student
@@ -51,14 +72,16 @@ def match_by_code(
 
 
 def match_students(
-    roster: Roster, teacher_id: UUID, students: Sequence[AnyRow]
+    roster: Roster, teacher_id: UUID, students: Sequence[AnyRow], *, allow_identity_changes: bool
 ) -> dict[int, AnyRow]:
     """Return the existing student for each row number, and add conflicts to the roster's errors.
 
     `students` holds all of the teacher's students, and anyone's that has one of the roster's codes.
     """
     report_repeated_rows(roster)
-    students_by_row = match_by_code(roster, teacher_id, students)
+    students_by_row = match_by_code(
+        roster, teacher_id, students, allow_identity_changes=allow_identity_changes
+    )
     matched_ids = {student.id for student in students_by_row.values()}
     candidates_by_identity = defaultdict(list)
     for student in students:

@@ -11,6 +11,9 @@ ImportAction = Literal["created", "updated", "unchanged"]
 class RosterImportQuery(QueryModel):
     dry_run: bool = Field(False, description="Validate and report, but store nothing")
     format: Literal["json", "xlsx"] = Field("json", description="The format of the response")
+    allow_identity_changes: bool = Field(
+        False, description="Let a row change the name or the phone of the student who has its code"
+    )
     sheet: ShortText | None = Field(None, description="Needed when several sheets hold a roster")
 
 

@@ -101,13 +101,20 @@ def save_students(changes: Sequence[tuple[dict[str, Any], AnyRow | None]]) -> No
 
 
 def import_roster(
-    teacher: Teacher, content: bytes, *, sheet_name: str | None, is_dry_run: bool
+    teacher: Teacher,
+    content: bytes,
+    *,
+    sheet_name: str | None,
+    is_dry_run: bool,
+    allow_identity_changes: bool,
 ) -> RosterImportResponse:
     """The caller holds the teacher's row lock, so the students cannot change meanwhile."""
     roster = parse_roster(content, sheet_name)
     codes = [row.code for row in roster.rows if row.code]
     stored_students = fetch_rows(SELECT_STUDENTS, teacher_id=teacher.id, codes=codes)
-    students_by_row = match_students(roster, teacher.id, stored_students)
+    students_by_row = match_students(
+        roster, teacher.id, stored_students, allow_identity_changes=allow_identity_changes
+    )
     roster.raise_errors()
     group_names = dict.fromkeys(row.group_name for row in roster.rows)
     groups_by_name, new_groups = resolve_groups(teacher, group_names)

@@ -32,6 +32,7 @@ def import_roster(
         files_data.file.read(),
         sheet_name=query_data.sheet,
         is_dry_run=query_data.dry_run,
+        allow_identity_changes=query_data.allow_identity_changes,
     )
     if query_data.format == "json":
         return result
