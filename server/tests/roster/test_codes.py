@@ -33,3 +33,12 @@ def test_code_never_moves_a_student_to_another_name_and_phone(teacher_client, st
     errors = get_import_errors(teacher_client, content, allowIdentityChanges="true")
 
     assert 'Belongs to "Omar Hassan"' in errors["rows.2.code"]
+
+
+def test_older_sheet_does_not_restore_a_rotated_code(teacher_client, student):
+    new_code = teacher_client.post(f"/teacher/students/{student.id}/rotate-code").json["code"]
+    content = build_csv(f"Omar Hassan,01112345678,A,{student.code}")
+
+    errors = get_import_errors(teacher_client, content, allowIdentityChanges="true")
+
+    assert new_code in errors["rows.2.code"]

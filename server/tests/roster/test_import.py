@@ -73,8 +73,8 @@ def test_second_import_changes_nothing(teacher_client):
 
 @pytest.mark.parametrize(
     "line",
-    ["Amr Ahmed,01112345678,A,XY34KM", "عمر  احمد,01112345678,A,", "عمر أحمد,01112345678,A,NEW123"],
-    ids=["by_code", "by_name_and_phone", "by_name_and_phone_with_new_code"],
+    ["Amr Ahmed,01112345678,A,XY34KM", "عمر  احمد,01112345678,A,"],
+    ids=["by_code", "by_name_and_phone"],
 )
 def test_row_updates_the_matching_student(teacher_client, line):
     student = create_student(teacher_client, fullName="عمر أحمد", code="XY34KM")

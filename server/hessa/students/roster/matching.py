@@ -98,6 +98,10 @@ def match_students(
         elif candidates and candidates[0].code.lstrip("0") == row.code:
             cause = f"Lacks the leading zeros of the student's code, {candidates[0].code}"
             roster.add_error(row.number, "code", cause)
+        # An older sheet would otherwise restore a rotated code, and the sessions that used it.
+        elif candidates and row.code:
+            cause = f"The student's code is {candidates[0].code}. Enter it, or leave the cell empty"
+            roster.add_error(row.number, "code", cause)
         elif candidates:
             students_by_row[row.number] = candidates[0]
     return students_by_row

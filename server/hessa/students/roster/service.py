@@ -19,8 +19,8 @@ from hessa.students.roster.schemas import ImportAction, ImportedStudent, RosterI
 from hessa.students.service import ATTENDANCE_CODE_LENGTH, LOGIN_CODE_LENGTH, generate_code
 from hessa.teachers.models import Group, Teacher
 
-IMPORTED_COLUMNS = ["full_name", "parent_phone", "group_id", "code"]
-INSERTED_COLUMNS = ["id", "teacher_id", "attendance_code", *IMPORTED_COLUMNS]
+UPDATED_COLUMNS = ["full_name", "parent_phone", "group_id"]
+INSERTED_COLUMNS = ["id", "teacher_id", "code", "attendance_code", *UPDATED_COLUMNS]
 
 SELECT_STUDENTS = select(Student.__table__).where(
     or_(Student.teacher_id == bindparam("teacher_id"), matches_any(Student.code, "codes", Text))
@@ -35,7 +35,7 @@ STUDENT_VALUES = select(
 INSERT_STUDENT = insert(Student).from_select(INSERTED_COLUMNS, STUDENT_VALUES)
 UPSERT_STUDENT = INSERT_STUDENT.on_conflict_do_update(
     index_elements=[Student.id],
-    set_={name: INSERT_STUDENT.excluded[name] for name in IMPORTED_COLUMNS},
+    set_={name: INSERT_STUDENT.excluded[name] for name in UPDATED_COLUMNS},
 )
 
 
@@ -67,7 +67,7 @@ def build_student_values(row: RosterRow, group: Group, student: AnyRow | None) -
         "group_id": group.id,
         "full_name": row.full_name,
         "parent_phone": row.parent_phone,
-        "code": row.code or (student.code if student else generate_code(LOGIN_CODE_LENGTH)),
+        "code": student.code if student else row.code or generate_code(LOGIN_CODE_LENGTH),
         "attendance_code": (
             student.attendance_code if student else generate_code(ATTENDANCE_CODE_LENGTH)
         ),
@@ -77,7 +77,7 @@ def build_student_values(row: RosterRow, group: Group, student: AnyRow | None) -
 def get_action(values: Mapping[str, Any], student: AnyRow | None) -> ImportAction:
     if student is None:
         return "created"
-    is_changed = any(values[name] != getattr(student, name) for name in IMPORTED_COLUMNS)
+    is_changed = any(values[name] != getattr(student, name) for name in UPDATED_COLUMNS)
     return "updated" if is_changed else "unchanged"
 
 
@@ -92,7 +92,7 @@ def save_students(changes: Sequence[tuple[dict[str, Any], AnyRow | None]]) -> No
     for values, student in changes:
         if student is None:
             continue
-        if (values["code"], values["parent_phone"]) != (student.code, student.parent_phone):
+        if values["parent_phone"] != student.parent_phone:
             revoked_ids.append(student.id)
         else:
             edited_ids.append(student.id)
