@@ -5,7 +5,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.clients import list_routes
+from hessa.auth.guards import write_locks_by_api_key
+from tests.clients import create_authenticated_client, list_routes
 
 PUBLIC_ROUTES = {"POST /auth/login", "GET /health/live", "GET /health/ready"}
 
@@ -45,3 +46,11 @@ def test_api_key_opens_no_app_route(app, teacher_client):
     routes = [route for route in list_routes(app) if not route[1].startswith("/teacher/")]
 
     assert find_routes_without_401(teacher_client, routes) == PUBLIC_ROUTES
+
+
+def test_unknown_api_key_leaves_no_write_lock(app):
+    client = create_authenticated_client(app, "unknown")
+
+    client.patch("/teacher/profile", json={})
+
+    assert "unknown" not in write_locks_by_api_key

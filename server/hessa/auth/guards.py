@@ -1,7 +1,9 @@
 """Blueprints whose every route is authenticated, and the caller of the current request."""
 
+from threading import Lock
 from typing import cast
 from uuid import UUID
+from weakref import WeakValueDictionary
 
 from apiflask import APIBlueprint
 from flask import g, request
@@ -11,6 +13,9 @@ from hessa.openapi import APP_TAG_PREFIX, TEACHER_TAG_PREFIX
 from hessa.students.enrolment import Enrolment
 from hessa.teachers.models import Teacher
 from hessa.teachers.service import authenticate_teacher
+
+# An entry lasts only while a request holds or awaits it, so unknown keys cannot accumulate.
+write_locks_by_api_key: WeakValueDictionary[str, Lock] = WeakValueDictionary()
 
 
 def get_bearer_token() -> str:
@@ -24,9 +29,26 @@ def require_session() -> None:
         g.session = authenticate_session(get_bearer_token())
 
 
+def acquire_write_lock(api_key: str) -> None:
+    """Queue a teacher's writes in the process: waiting for the row lock would hold a connection."""
+    lock = write_locks_by_api_key.setdefault(api_key, Lock())
+    lock.acquire()
+    g.write_lock = lock
+
+
+def release_write_lock(_error: BaseException | None) -> None:
+    if "write_lock" in g:
+        g.pop("write_lock").release()
+
+
 def require_teacher() -> None:
-    if request.method != "OPTIONS":
-        g.teacher = authenticate_teacher(get_bearer_token(), for_write=request.method != "GET")
+    if request.method == "OPTIONS":
+        return
+    api_key = get_bearer_token()
+    is_write = request.method not in ("GET", "HEAD")
+    if is_write:
+        acquire_write_lock(api_key)
+    g.teacher = authenticate_teacher(api_key, for_write=is_write)
 
 
 def create_app_blueprint(name: str) -> APIBlueprint:
@@ -40,6 +62,7 @@ def create_teacher_blueprint(name: str) -> APIBlueprint:
         f"teacher_{name}", __name__, tag=TEACHER_TAG_PREFIX + name, url_prefix="/teacher"
     )
     blueprint.before_request(require_teacher)
+    blueprint.teardown_request(release_write_lock)
     return blueprint
 
 

@@ -5,7 +5,7 @@ from functools import partial
 from threading import Event
 
 import pytest
-from sqlalchemy import event, text
+from sqlalchemy import event
 
 from tests.clients import require_success
 from tests.exams.factories import (
@@ -34,11 +34,8 @@ from tests.exams.factories import (
     update_exam,
 )
 from tests.fakes import record_events
+from tests.locks import count_blocked_connections
 
-COUNT_BLOCKED_CONNECTIONS = text(
-    "SELECT count(*) FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
 TIMEOUT_SECONDS = 20
 
 
@@ -54,9 +51,8 @@ def run_overlapping(engine):
             may_first_commit.wait(TIMEOUT_SECONDS)
 
     def wait_until_blocked_or_done(future):
-        with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-            while not future.done() and not connection.scalar(COUNT_BLOCKED_CONNECTIONS):
-                wait([future], timeout=0.01)
+        while not future.done() and not count_blocked_connections(engine):
+            wait([future], timeout=0.01)
 
     def run_actions(first, second):
         event.listen(engine, "commit", pause_first_commit)

@@ -6,6 +6,7 @@ import httpx
 import pytest
 from sqlalchemy import text
 
+from tests.locks import wait_until_blocked
 from tests.processes import SERVER_DIRECTORY, TIMEOUT_SECONDS, WebServer, wait_until
 
 FORWARDED_HEADERS = {"X-Forwarded-For": "198.51.100.7, 203.0.113.9"}
@@ -65,9 +66,6 @@ def test_shutdown_closes_sockets_without_waiting_for_the_timeout(
 def test_shutdown_completes_a_request_in_progress(
     tmp_path, environment, engine, parent_client, connect_socket
 ):
-    select_waiting = text(
-        "SELECT 1 FROM pg_locks WHERE NOT granted AND relation = 'notifications'::regclass"
-    )
     with (
         WebServer(tmp_path, environment) as web_server,
         web_server.create_client(parent_client.token) as client,
@@ -77,9 +75,29 @@ def test_shutdown_completes_a_request_in_progress(
         with engine.begin() as connection:
             connection.execute(text("LOCK TABLE notifications"))
             pending_response = executor.submit(client.get, "/notifications")
-            wait_until(lambda: connection.scalar(select_waiting))
+            wait_until_blocked(engine, 1)
 
             web_server.process.terminate()
             wait_until(lambda: socket.disconnect_reason)
 
         assert pending_response.result().status_code == 200
+
+
+def test_queued_teacher_writes_leave_connections_for_other_requests(
+    tmp_path, environment, engine, teacher_client, parent_client
+):
+    with (
+        WebServer(tmp_path, environment | {"DATABASE_POOL_SIZE": "2"}) as web_server,
+        web_server.create_client(teacher_client.token) as writer,
+        web_server.create_client(parent_client.token) as reader,
+        ThreadPoolExecutor(max_workers=5) as executor,
+    ):
+        with engine.begin() as connection:
+            connection.execute(text("SELECT 1 FROM teachers FOR UPDATE"))
+            writes = [executor.submit(writer.patch, "/teacher/profile", json={}) for _ in range(5)]
+            wait_until_blocked(engine, 1)
+
+            response = reader.get("/students")
+
+        assert response.status_code == 200
+        assert {write.result().status_code for write in writes} == {200}
