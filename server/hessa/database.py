@@ -15,6 +15,7 @@ from sqlalchemy import (
     Executable,
     MetaData,
     Row,
+    Select,
     Text,
     Uuid,
     any_,
@@ -30,6 +31,7 @@ AFTER_COMMIT_KEY = "after_commit_callbacks"
 MONTH_PATTERN = "^20[0-9]{2}-(0[1-9]|1[0-2])$"
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
+SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 AnyRow = Row[*tuple[Any, ...]]
 
 
@@ -62,6 +64,11 @@ def matches_any(
 ) -> ColumnElement[bool]:
     """Like IN, with the list in one array parameter, so that the statement compiles only once."""
     return attribute == any_(bindparam(parameter_name, type_=ARRAY(item_type)))
+
+
+def for_no_key_update(statement: SelectT, *, skip_locked: bool = False) -> SelectT:
+    """Lock the rows as an UPDATE does. Unlike FOR UPDATE, this blocks no foreign key check."""
+    return statement.with_for_update(key_share=True, skip_locked=skip_locked)
 
 
 def fetch_rows(statement: Executable, **parameters: object) -> Sequence[AnyRow]:

@@ -57,6 +57,10 @@ class CurrentSession:
     enrolments: dict[UUID, Enrolment]
     inactive_ids: list[UUID]
 
+    def is_linked(self, student_id: UUID) -> bool:
+        """Also true for a student that the session has lost access to."""
+        return student_id in self.enrolments or student_id in self.inactive_ids
+
     def get_enrolment(self, student_id: UUID) -> Enrolment:
         if student_id in self.enrolments:
             return self.enrolments[student_id]

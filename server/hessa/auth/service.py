@@ -83,7 +83,7 @@ def add_child(session: CurrentSession, code: str, client: Client) -> UUID:
 
 def remove_child(session: CurrentSession, student_id: UUID) -> None:
     session.require_role("parent")
-    if student_id not in session.enrolments and student_id not in session.inactive_ids:
+    if not session.is_linked(student_id):
         raise NotFoundError("Student", student_id)
     db.session.execute(delete(SessionLink).filter_by(session_id=session.id, student_id=student_id))
     rotate_rooms([student_id])

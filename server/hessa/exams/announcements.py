@@ -2,22 +2,20 @@
 
 from sqlalchemy import select
 
-from hessa.database import db
+from hessa.database import db, for_no_key_update
 from hessa.dates import get_current_time
 from hessa.exams.models import Exam
 from hessa.exams.schemas import ExamResponse
 from hessa.notifications.drafts import NewExamParameters, NotificationDraft
 from hessa.notifications.service import delete_notifications, store_notifications
 from hessa.students.events import emit_group_event
-from hessa.students.models import Student
+from hessa.students.service import list_active_student_ids
 
 
 def notify_group(exam: Exam) -> None:
     """Create the notification of each student, or correct it if the title or the times differ."""
     parameters = NewExamParameters.model_validate(exam, from_attributes=True)
-    student_ids = db.session.scalars(
-        select(Student.id).where(Student.group_id == exam.group_id, Student.is_active)
-    )
+    student_ids = list_active_student_ids(exam.group_id)
     store_notifications(
         [NotificationDraft(student_id, exam.id, parameters) for student_id in student_ids],
         notify=get_current_time() < exam.closes_at,
@@ -31,12 +29,10 @@ def withdraw_announcement(exam: Exam) -> None:
 
 def announce_opened_exams() -> None:
     now = get_current_time()
-    exams = db.session.scalars(
-        select(Exam)
-        .where(Exam.announced_at.is_(None), Exam.opens_at <= now, Exam.closes_at > now)
-        .with_for_update(key_share=True, skip_locked=True)
-    ).all()
-    for exam in exams:
+    statement = select(Exam).where(
+        Exam.announced_at.is_(None), Exam.opens_at <= now, Exam.closes_at > now
+    )
+    for exam in db.session.scalars(for_no_key_update(statement, skip_locked=True)).all():
         exam.announced_at = now
         notify_group(exam)
         emit_group_event("exam.new", exam.group_id, ExamResponse.model_validate(exam))

@@ -1,7 +1,7 @@
 """The life of an attempt: start, saved answers, submission and expiry."""
 
 from collections import defaultdict
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, select, update
@@ -130,8 +130,7 @@ def accept_submission(attempt: Attempt, request: SubmissionRequest, received_at:
     }
     attempt.answers = request.answers
     attempt.revision += 1
-    submitted_at = min(max(request.client_timestamp, attempt.started_at), received_at)
-    attempt.submitted_at = submitted_at.astimezone(UTC)
+    attempt.submitted_at = min(max(request.client_timestamp, attempt.started_at), received_at)
     attempt.received_at = received_at
 
 

@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import and_, bindparam, select, tuple_, union, union_all
 
-from hessa.database import AnyRow, db, fetch_rows
+from hessa.database import AnyRow, db, fetch_rows, get_columns
 from hessa.dates import get_current_time
 from hessa.exams.models import Attempt, Exam
 from hessa.exams.schemas import ExamResponse, ExamStatus, StudentExamResponse, StudentExamsResponse
@@ -44,7 +44,7 @@ VISIBLE_EXAM_IDS = union(
     select(Attempt.exam_id).where(Attempt.student_id == bindparam("student_id")),
 )
 SELECT_PAGE = (
-    select(*(getattr(Exam, name) for name in ExamResponse.model_fields), Attempt)
+    select(*get_columns(Exam, ExamResponse), Attempt)
     .outerjoin_from(Exam, Attempt, IS_OWN_ATTEMPT)
     .where(Exam.id.in_(VISIBLE_EXAM_IDS))
     .where(tuple_(Exam.closes_at, Exam.id) < tuple_(bindparam("closes_at"), bindparam("exam_id")))

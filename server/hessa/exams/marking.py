@@ -10,21 +10,15 @@ from hessa.errors import ConflictError, InvalidFieldsError, NotFoundError
 from hessa.exams.grading import grade_attempts
 from hessa.exams.models import Attempt, Exam
 from hessa.exams.questions import Question, get_answer_text, parse_questions
-from hessa.exams.teacher_schemas import ScoresRequest, TeacherAttemptPage
-from hessa.pagination import decode_cursor, split_page
+from hessa.exams.teacher_schemas import ScoresRequest
 from hessa.teachers.models import Teacher
-from hessa.teachers.ownership import ID_ADAPTER, require_owned
+from hessa.teachers.ownership import fetch_page, require_owned
 from hessa.teachers.schemas import TeacherPageQuery
 
 
-def list_attempts(teacher: Teacher, exam_id: UUID, query: TeacherPageQuery) -> TeacherAttemptPage:
+def list_attempts(teacher: Teacher, exam_id: UUID, query: TeacherPageQuery) -> dict[str, object]:
     require_owned(Exam, teacher, [exam_id])
-    statement = select(Attempt).filter_by(exam_id=exam_id)
-    if query.cursor:
-        statement = statement.where(Attempt.id > decode_cursor(query.cursor, ID_ADAPTER))
-    attempts = db.session.scalars(statement.order_by(Attempt.id).limit(query.limit + 1)).all()
-    items, next_cursor = split_page(attempts, query.limit, lambda attempt: attempt.id)
-    return TeacherAttemptPage(items=items, next_cursor=next_cursor)
+    return fetch_page(select(Attempt).filter_by(exam_id=exam_id), Attempt.id, query)
 
 
 def find_score_error(question: Question | None, attempt: Attempt, score: Decimal) -> str | None:

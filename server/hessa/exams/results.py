@@ -83,7 +83,7 @@ def build_attempt_response(exam: Exam, attempt: Attempt, enrolment: Enrolment) -
 
 def get_attempt(session: CurrentSession, attempt_id: UUID) -> AttemptResponse:
     row = db.session.execute(SELECT_ATTEMPT_AND_EXAM, {"attempt_id": attempt_id}).first()
-    if row is None or row.Attempt.student_id not in (*session.enrolments, *session.inactive_ids):
+    if row is None or not session.is_linked(row.Attempt.student_id):
         raise NotFoundError("Attempt", attempt_id)
     attempt, exam = row
     response = build_attempt_response(exam, attempt, session.get_enrolment(attempt.student_id))

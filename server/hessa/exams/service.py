@@ -1,14 +1,13 @@
 """A teacher's changes to an exam."""
 
 from collections.abc import Collection, Sequence
-from datetime import UTC
 from decimal import Decimal
 from typing import Any
 from uuid import UUID, uuid5
 
 from sqlalchemy import select
 
-from hessa.database import db
+from hessa.database import db, for_no_key_update
 from hessa.dates import get_current_time
 from hessa.errors import ConflictError, NotFoundError
 from hessa.exams.announcements import notify_group, withdraw_announcement
@@ -43,8 +42,8 @@ def build_exam_values(request: ExamRequest, questions: Sequence[Question]) -> di
     return {
         "group_id": request.group_id,
         "title": request.title,
-        "opens_at": request.opens_at.astimezone(UTC),
-        "closes_at": request.closes_at.astimezone(UTC),
+        "opens_at": request.opens_at,
+        "closes_at": request.closes_at,
         "duration_min": request.duration_min,
         "questions": [question.model_dump(mode="json") for question in questions],
         "question_count": len(questions),
@@ -54,7 +53,7 @@ def build_exam_values(request: ExamRequest, questions: Sequence[Question]) -> di
 
 def lock_exam(teacher: Teacher, exam_id: UUID) -> Exam | None:
     statement = select(Exam).filter_by(id=exam_id, teacher_id=teacher.id)
-    return db.session.scalar(statement.with_for_update(key_share=True))
+    return db.session.scalar(for_no_key_update(statement))
 
 
 def lock_attempts(exam: Exam) -> Sequence[Attempt]:

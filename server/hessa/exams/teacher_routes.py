@@ -48,7 +48,7 @@ def delete_exam(exam_id: UUID) -> None:
 @blueprint.get("/exams/<uuid:exam_id>/attempts")
 @blueprint.input(TeacherPageQuery, location="query")
 @blueprint.output(TeacherAttemptPage)
-def list_attempts(exam_id: UUID, query_data: TeacherPageQuery) -> TeacherAttemptPage:
+def list_attempts(exam_id: UUID, query_data: TeacherPageQuery) -> dict[str, object]:
     return marking.list_attempts(get_current_teacher(), exam_id, query_data)
 
 

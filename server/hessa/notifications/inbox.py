@@ -96,8 +96,7 @@ def read_notification(
     session: CurrentSession, notification_id: UUID, through: datetime | None
 ) -> None:
     notification = db.session.get(Notification, notification_id)
-    linked_ids = [*session.enrolments, *session.inactive_ids]
-    if notification is None or notification.student_id not in linked_ids:
+    if notification is None or not session.is_linked(notification.student_id):
         raise NotFoundError("Notification", notification_id)
     if notification.student_id in session.inactive_ids:
         raise InactiveStudentError(notification.student_id)

@@ -1,11 +1,12 @@
 """Reads and writes of teacher-owned records. Another teacher's record is not found."""
 
 from collections.abc import Collection, Mapping
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import select
+from sqlalchemy import Select, select
+from sqlalchemy.orm import InstrumentedAttribute
 
 from hessa.database import db
 from hessa.errors import NotFoundError
@@ -66,14 +67,20 @@ def delete_owned(model: type[RecordT], teacher: Teacher, record_id: UUID) -> Rec
     return record
 
 
+def fetch_page(
+    statement: Select[Any], id_column: InstrumentedAttribute[UUID], query: TeacherPageQuery
+) -> dict[str, object]:
+    """Return a page of the records that statement selects, in id order."""
+    if query.cursor:
+        statement = statement.where(id_column > decode_cursor(query.cursor, ID_ADAPTER))
+    records = db.session.scalars(statement.order_by(id_column).limit(query.limit + 1)).all()
+    items, next_cursor = split_page(records, query.limit, lambda record: record.id)
+    return {"items": items, "next_cursor": next_cursor}
+
+
 def list_owned(
     model: type[RecordT], teacher: Teacher, query: TeacherPageQuery, **filters: object
 ) -> dict[str, object]:
-    """Return a page in id order. Each further field of query filters the column of its name."""
+    """Each field of query besides cursor and limit filters the column of its name."""
     filters |= query.model_dump(exclude={"cursor", "limit"}, exclude_none=True)
-    statement = select(model).filter_by(teacher_id=teacher.id, **filters)
-    if query.cursor:
-        statement = statement.where(model.id > decode_cursor(query.cursor, ID_ADAPTER))
-    records = db.session.scalars(statement.order_by(model.id).limit(query.limit + 1)).all()
-    items, next_cursor = split_page(records, query.limit, lambda record: record.id)
-    return {"items": items, "next_cursor": next_cursor}
+    return fetch_page(select(model).filter_by(teacher_id=teacher.id, **filters), model.id, query)

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
-from hessa.database import db
+from hessa.database import db, for_no_key_update
 from hessa.errors import ConflictError, InvalidApiKeyError
 from hessa.teachers.models import Group, Teacher
 from hessa.teachers.ownership import delete_owned, save_owned
@@ -35,7 +35,7 @@ def authenticate_teacher(api_key: str, *, for_write: bool) -> Teacher:
     """
     statement = select(Teacher).where(Teacher.api_key_hash == hash_api_key(api_key))
     if for_write:
-        statement = statement.with_for_update(key_share=True)
+        statement = for_no_key_update(statement)
     teacher = db.session.scalar(statement)
     if teacher is None:
         raise InvalidApiKeyError

@@ -6,8 +6,9 @@ from uuid import UUID
 
 import click
 from apiflask import APIBlueprint
+from sqlalchemy import select
 
-from hessa.database import commit_transaction, db
+from hessa.database import commit_transaction, db, for_no_key_update
 from hessa.errors import InvalidFieldsError
 from hessa.limits import MAX_ROSTER_BYTES
 from hessa.students.roster import service
@@ -51,7 +52,7 @@ def import_roster(
     output: Path | None,
 ) -> None:
     """Create or update a teacher's students from a CSV or XLSX file: every row, or none."""
-    teacher = db.session.get(Teacher, teacher_id, with_for_update={"key_share": True})
+    teacher = db.session.scalar(for_no_key_update(select(Teacher).filter_by(id=teacher_id)))
     if teacher is None:
         raise click.ClickException(f"Teacher {teacher_id} was not found.")
     content = file.read(MAX_ROSTER_BYTES + 1)
