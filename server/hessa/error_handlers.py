@@ -6,12 +6,20 @@ from uuid import UUID
 
 from apiflask import APIFlask, HTTPError
 from flask import request
+from psycopg2.errors import DeadlockDetected
 from pydantic import Field
 from redis import RedisError
 from sqlalchemy import exc
 from werkzeug.exceptions import HTTPException, InternalServerError, RequestEntityTooLarge
 
-from hessa.errors import ApiError, ConflictError, ErrorCode, InvalidFieldsError, UnavailableError
+from hessa.errors import (
+    ApiError,
+    ConflictError,
+    DeadlockError,
+    ErrorCode,
+    InvalidFieldsError,
+    UnavailableError,
+)
 from hessa.limits import MEGABYTE
 from hessa.schemas import ResponseModel
 
@@ -73,8 +81,11 @@ def handle_integrity_error(error: exc.IntegrityError) -> ErrorReturnValue:
 
 
 def handle_outage(error: Exception) -> ErrorReturnValue:
+    outage: ApiError
     if isinstance(error, RedisError):
         outage = UnavailableError("Redis", "REDIS_URL")
+    elif isinstance(error, exc.OperationalError) and isinstance(error.orig, DeadlockDetected):
+        outage = DeadlockError()
     else:
         outage = UnavailableError("PostgreSQL", "DATABASE_URL")
     logger.error("%s (%s)", outage.message, type(error).__name__)

@@ -121,3 +121,11 @@ class UnavailableError(ApiError):
 
     def __init__(self, service_name: str, variable_name: str) -> None:
         super().__init__(f"{service_name} is unreachable. Start it, or correct {variable_name}.")
+
+
+class DeadlockError(ApiError):
+    status_code = 503
+    code = "unavailable"
+
+    def __init__(self) -> None:
+        super().__init__("The transaction deadlocked and was rolled back. Send the request again.")

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import Executable, select, update
 
-from hessa.database import db, fetch_rows, matches_any, run_after_commit
+from hessa.database import db, fetch_rows, for_no_key_update, matches_any, run_after_commit
 from hessa.extensions import socketio
 from hessa.schemas import ResponseModel
 from hessa.students.models import Student
@@ -96,9 +96,11 @@ def rotate_rooms(student_ids: Collection[UUID]) -> None:
     """
     if not student_ids:
         return
+    # The roster import also locks students in id order, so the two cannot deadlock.
+    ordered_ids = select(Student.id).where(Student.id.in_(student_ids)).order_by(Student.id)
     new_versions = db.session.execute(
         update(Student)
-        .where(Student.id.in_(student_ids))
+        .where(Student.id.in_(for_no_key_update(ordered_ids).correlate(None)))
         .values(access_version=Student.access_version + 1)
         .returning(Student.id, Student.access_version)
     ).all()

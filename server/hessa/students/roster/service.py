@@ -85,7 +85,9 @@ def save_students(changes: Sequence[tuple[dict[str, Any], AnyRow | None]]) -> No
     """Each change pairs a student's new column values with the stored row, if there is one."""
     if not changes:
         return
-    arrays = {name: [values[name] for values, _ in changes] for name in INSERTED_COLUMNS}
+    # rotate_rooms also locks students in id order, so a sign-out cannot deadlock with this.
+    rows = sorted((values for values, _ in changes), key=lambda values: values["id"])
+    arrays = {name: [values[name] for values in rows] for name in INSERTED_COLUMNS}
     db.session.connection().execute(UPSERT_STUDENT, arrays)
     revoked_ids: list[UUID] = []
     edited_ids: list[UUID] = []
