@@ -1,9 +1,11 @@
+import re
 from uuid import uuid4
 
 import pytest
 
 from hessa.config import Settings, load_settings
 from hessa.limits import MAX_BATCH_RECORDS, MAX_JSON_BYTES
+from tests.clients import list_routes
 
 
 def put_group(client, **request_arguments):
@@ -67,3 +69,18 @@ def test_readiness_succeeds_when_both_services_respond(app):
     response = app.test_client().get("/health/ready")
 
     assert response.json == {"status": "ok"}
+
+
+def list_rejected_fields(client, method, rule, **query):
+    response = client.open(re.sub("<.+?>", str(uuid4()), rule), method=method, query_string=query)
+    return list(response.json["details"]["fields"])
+
+
+def test_every_teacher_route_rejects_an_unknown_query_parameter(app, teacher_client):
+    routes = [route for route in list_routes(app) if route[1].startswith("/teacher/")]
+
+    fields = {
+        route: list_rejected_fields(teacher_client, *route, notify="false") for route in routes
+    }
+
+    assert fields == {route: ["notify"] for route in routes}

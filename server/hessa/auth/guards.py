@@ -1,14 +1,16 @@
 """Blueprints whose every route is authenticated, and the caller of the current request."""
 
+import inspect
 from threading import Lock
 from typing import cast
 from uuid import UUID
 from weakref import WeakValueDictionary
 
 from apiflask import APIBlueprint
-from flask import g, request
+from flask import current_app, g, request
 
 from hessa.auth.access import CurrentSession, authenticate_session
+from hessa.errors import InvalidFieldsError
 from hessa.openapi import APP_TAG_PREFIX, TEACHER_TAG_PREFIX
 from hessa.students.enrolment import Enrolment
 from hessa.teachers.models import Teacher
@@ -51,6 +53,15 @@ def require_teacher() -> None:
     g.teacher = authenticate_teacher(api_key, for_write=is_write)
 
 
+def reject_undeclared_query() -> None:
+    """A view with a query model validates its own parameters. Any other view accepts none."""
+    if not request.args or request.method == "OPTIONS":
+        return
+    view = current_app.view_functions[cast(str, request.endpoint)]
+    if "query_data" not in inspect.signature(view).parameters:
+        raise InvalidFieldsError(dict.fromkeys(request.args, "This route takes no query parameter"))
+
+
 def create_app_blueprint(name: str) -> APIBlueprint:
     blueprint = APIBlueprint(name, __name__, tag=APP_TAG_PREFIX + name)
     blueprint.before_request(require_session)
@@ -62,6 +73,7 @@ def create_teacher_blueprint(name: str) -> APIBlueprint:
         f"teacher_{name}", __name__, tag=TEACHER_TAG_PREFIX + name, url_prefix="/teacher"
     )
     blueprint.before_request(require_teacher)
+    blueprint.before_request(reject_undeclared_query)
     blueprint.teardown_request(release_write_lock)
     return blueprint
 
