@@ -47,7 +47,8 @@ SELECT_TREND = (
         Grade.date,
         Grade.percentage,
         func.count().over().label("grade_count"),
-        func.avg(Grade.score * 100 / Grade.max_score).over().label("average"),
+        # Quotients are inexact, so an average of exactly 27.5 could otherwise round down.
+        func.round(func.avg(Grade.score * 100 / Grade.max_score).over(), 10).label("average"),
     )
     .where(*FILTERS, Grade.kind != "overall")
     .order_by(*NEWEST_FIRST)

@@ -78,3 +78,12 @@ def test_malformed_cursor_is_rejected_by_name(parent_client, student):
     error = get_grades(parent_client, student, cursor="page-2")
 
     assert list(error["details"]["fields"]) == ["cursor"]
+
+
+def test_average_of_repeating_decimals_rounds_half_up(teacher_client, parent_client, student):
+    for score, max_score in [(1, 3)] * 6 + [(0, 5), (1, 5)]:
+        create_grade(teacher_client, student, score=score, maxScore=max_score)
+
+    grades = get_grades(parent_client, student)
+
+    assert grades["averagePercentage"] == 28
