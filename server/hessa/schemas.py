@@ -23,6 +23,7 @@ from hessa.database import MONTH_PATTERN
 from hessa.errors import InvalidFieldsError
 from hessa.normalization import normalize_code, normalize_phone
 
+CENT = Decimal("0.01")
 CLOCK_TIME_SCHEMA = WithJsonSchema({"type": "string", "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$"})
 
 
@@ -75,11 +76,21 @@ def parse_clock_time(value: object) -> time:
         raise ValueError("Expected a 24-hour time as HH:mm") from None
 
 
+def quantize_to_cents(number: Decimal) -> Decimal:
+    """Give each value one spelling. PostgreSQL refuses some, such as 0e-20000."""
+    cents = number.quantize(CENT)
+    # decimal_places checks only the first 28 digits.
+    if cents != number:
+        raise ValueError("Expected at most 2 decimal places")
+    return cents
+
+
 def build_text_constraints(max_length: int) -> StringConstraints:
     return StringConstraints(strip_whitespace=True, min_length=1, max_length=max_length)
 
 
 NoNullCharacter = AfterValidator(reject_null_character)
+InCents = AfterValidator(quantize_to_cents)
 BlankAsNone = BeforeValidator(convert_blank_to_none)
 
 ShortText = Annotated[str, build_text_constraints(200), NoNullCharacter]
@@ -96,8 +107,8 @@ InstantInput = Annotated[
     AfterValidator(lambda instant: instant.astimezone(UTC)),
 ]
 ClockTimeInput = Annotated[time, BeforeValidator(parse_clock_time), CLOCK_TIME_SCHEMA]
-MoneyInput = Annotated[Decimal, Field(max_digits=12, decimal_places=2)]
-ScoreInput = Annotated[Decimal, Field(ge=0, max_digits=8, decimal_places=2)]
+MoneyInput = Annotated[Decimal, Field(max_digits=12, decimal_places=2), InCents]
+ScoreInput = Annotated[Decimal, Field(ge=0, max_digits=8, decimal_places=2), InCents]
 
 ClockTime = Annotated[
     time, PlainSerializer(lambda value: value.isoformat("minutes"), str), CLOCK_TIME_SCHEMA

@@ -1,7 +1,6 @@
 """A teacher's changes to an exam."""
 
 from collections.abc import Collection, Sequence
-from decimal import Decimal
 from typing import Any
 from uuid import UUID, uuid5
 
@@ -20,17 +19,13 @@ from hessa.students.events import emit_group_changed
 from hessa.teachers.models import Group, Teacher
 from hessa.teachers.ownership import has_values, require_owned, save_owned
 
-CENT = Decimal("0.01")
-
 
 def build_questions(exam_id: UUID, request: ExamRequest) -> list[Question]:
     questions = [
         Question(
             id=str(question.id or uuid5(exam_id, str(order))),
             order=order,
-            # One spelling for each value, so that 2 and 2.0 are stored as the same question.
-            points=question.points.quantize(CENT),
-            **question.model_dump(exclude={"id", "points"}),
+            **question.model_dump(exclude={"id"}),
         )
         for order, question in enumerate(request.questions, start=1)
     ]

@@ -4,14 +4,17 @@ from uuid import uuid4
 import pytest
 
 from tests.clients import create_authenticated_client
-from tests.factories import build_payment, create_payment
+from tests.factories import build_payment, create_charge, create_payment
 
 
 def put_payment(teacher_client, body, payment_id=None):
     return teacher_client.put(f"/teacher/payments/{payment_id or uuid4()}", json=body)
 
 
-@pytest.mark.parametrize("amount", ["1.005", "0", "-5.00", "NaN", "1,000", "1e30"])
+@pytest.mark.parametrize(
+    "amount",
+    ["1.005", "0", "-5.00", "NaN", "1,000", "1e30", "1e2000000", "1e-2000000", f"1.{1:032}"],
+)
 def test_invalid_amount_is_rejected_by_name(teacher_client, student, amount):
     response = put_payment(teacher_client, build_payment(student, amount))
 
@@ -73,3 +76,10 @@ def test_payment_time_with_any_offset_is_stored_in_utc(teacher_client, student):
     payment = create_payment(teacher_client, student, "5", paidAt="2027-01-05T00:00:00+23:00")
 
     assert payment.paidAt == "2027-01-04T01:00:00Z"
+
+
+@pytest.mark.parametrize("amount", ["0e-20000", "0e2000000000"])
+def test_zero_with_an_extreme_exponent_is_stored_as_zero(teacher_client, student, amount):
+    charge = create_charge(teacher_client, student, amount)
+
+    assert charge.amount == "0.00"

@@ -65,3 +65,9 @@ def test_title_is_stored_as_text(teacher_client, student):
     create_grade(teacher_client, student, title=title)
 
     assert list_grades(teacher_client, student)[0]["title"] == title
+
+
+def test_zero_score_with_an_extreme_exponent_is_stored_as_zero(teacher_client, student):
+    grade = create_grade(teacher_client, student, score="0e-20000")
+
+    assert grade.score == 0
