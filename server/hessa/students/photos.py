@@ -3,7 +3,7 @@ from io import BytesIO
 from typing import IO
 from uuid import UUID
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 from sqlalchemy import delete
 
 from hessa.database import db
@@ -17,13 +17,21 @@ PHOTO_SIZE = (512, 512)
 PIXEL_LIMIT_CAUSE = f"The photo exceeds the limit of {MAX_PHOTO_PIXELS // 1_000_000} megapixels"
 
 
+def turn_upright(image: Image.Image, orientation: object) -> Image.Image:
+    # exif_transpose rewrites every tag of the image, and fails on one that has the wrong type.
+    image.info.clear()
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(image)
+
+
 def decode_thumbnail(file: IO[bytes]) -> Image.Image:
     try:
         image = Image.open(file, formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PHOTO_PIXELS:
             raise InvalidFieldsError({"file": PIXEL_LIMIT_CAUSE})
         image.thumbnail(PHOTO_SIZE)
-        return ImageOps.exif_transpose(image).convert("RGBA")
+        orientation = image.getexif().get(ExifTags.Base.Orientation)
+        return turn_upright(image.convert("RGBA"), orientation)
     except Image.DecompressionBombError:
         raise InvalidFieldsError({"file": PIXEL_LIMIT_CAUSE}) from None
     except (OSError, SyntaxError, ValueError):

@@ -1,3 +1,4 @@
+import struct
 from io import BytesIO
 
 import pytest
@@ -31,6 +32,17 @@ def test_photo_is_resized(teacher_client, parent_client, student):
 
 def test_photo_is_turned_upright(teacher_client, parent_client, student):
     exif = build_exif(ExifTags.Base.Orientation, ROTATE_90_CLOCKWISE)
+
+    upload_photo(teacher_client, student, encode_image((200, 100), exif=exif))
+
+    assert download_photo(parent_client).size == (100, 200)
+
+
+def test_photo_with_a_mistyped_tag_is_turned_upright(teacher_client, parent_client, student):
+    header = b"Exif\0\0II*\0" + struct.pack("<IH", 8, 2)
+    orientation = struct.pack("<HHII", ExifTags.Base.Orientation, 3, 1, ROTATE_90_CLOCKWISE)
+    text_resolution = struct.pack("<HHI4s", ExifTags.Base.XResolution, 2, 3, b"72")
+    exif = header + orientation + text_resolution + bytes(4)
 
     upload_photo(teacher_client, student, encode_image((200, 100), exif=exif))
 
