@@ -103,9 +103,9 @@ def create_makeup(teacher_client, student, **overrides):
     return put_record(teacher_client, "class-exceptions", body | overrides)
 
 
-def encode_image(size=(100, 100), mode="RGB", image_format="JPEG", **options):
+def encode_image(size=(100, 100), mode="RGB", image_format="JPEG", color=0, **options):
     output = BytesIO()
-    Image.new(mode, size).save(output, image_format, **options)
+    Image.new(mode, size, color).save(output, image_format, **options)
     return output.getvalue()
 
 

@@ -17,6 +17,11 @@ PHOTO_SIZE = (512, 512)
 PIXEL_LIMIT_CAUSE = f"The photo exceeds the limit of {MAX_PHOTO_PIXELS // 1_000_000} megapixels"
 
 
+def convert_to_8_bits(image: Image.Image) -> Image.Image:
+    # convert alone clips 16-bit greyscale values at 255 instead of scaling them.
+    return image.point(lambda value: value / 256).convert("L") if image.mode == "I;16" else image
+
+
 def turn_upright(image: Image.Image, orientation: object) -> Image.Image:
     # exif_transpose rewrites every tag of the image, and fails on one that has the wrong type.
     image.info.clear()
@@ -29,9 +34,10 @@ def decode_thumbnail(file: IO[bytes]) -> Image.Image:
         image = Image.open(file, formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PHOTO_PIXELS:
             raise InvalidFieldsError({"file": PIXEL_LIMIT_CAUSE})
-        image.thumbnail(PHOTO_SIZE)
         orientation = image.getexif().get(ExifTags.Base.Orientation)
-        return turn_upright(image.convert("RGBA"), orientation)
+        thumbnail = convert_to_8_bits(image)
+        thumbnail.thumbnail(PHOTO_SIZE)
+        return turn_upright(thumbnail.convert("RGBA"), orientation)
     except Image.DecompressionBombError:
         raise InvalidFieldsError({"file": PIXEL_LIMIT_CAUSE}) from None
     except (OSError, SyntaxError, ValueError):

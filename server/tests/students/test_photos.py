@@ -63,6 +63,14 @@ def test_transparent_pixels_become_white(teacher_client, parent_client, student)
     assert download_photo(parent_client).getpixel((0, 0)) == (255, 255, 255)
 
 
+def test_16_bit_greyscale_keeps_its_brightness(teacher_client, parent_client, student):
+    content = encode_image((2400, 2400), mode="I;16", image_format="PNG", color=0x8000)
+
+    upload_photo(teacher_client, student, content)
+
+    assert download_photo(parent_client).getpixel((0, 0)) == (128, 128, 128)
+
+
 def test_photo_url_changes_with_the_photo(teacher_client, parent_client, student):
     upload_photo(teacher_client, student, encode_image((10, 10)))
     first_url = get_photo_url(parent_client)
