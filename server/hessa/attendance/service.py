@@ -1,10 +1,11 @@
 """Writes attendance and announces it."""
 
+from collections import defaultdict
 from collections.abc import Collection
 from datetime import date
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import Executable, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from hessa.attendance.models import AttendanceRecord
@@ -20,16 +21,21 @@ from hessa.students.models import Student
 from hessa.teachers.models import Teacher
 from hessa.teachers.ownership import require_owned
 
-INSERT_RECORD = insert(AttendanceRecord)
-NEW_VALUES = INSERT_RECORD.excluded
-# Returns only the rows that are new or different.
-UPSERT_RECORD = INSERT_RECORD.on_conflict_do_update(
-    index_elements=[AttendanceRecord.student_id, AttendanceRecord.date],
-    set_={name: NEW_VALUES[name] for name in ("status", "minutes_late", "recorded_at")},
-    where=tuple_(AttendanceRecord.status, AttendanceRecord.minutes_late).is_distinct_from(
-        tuple_(NEW_VALUES.status, NEW_VALUES.minutes_late)
-    ),
-).returning(*AttendanceRecord.__table__.c)
+
+def build_upsert(*compared_names: str) -> Executable:
+    """The statement writes and returns only the rows that are new or differ in those columns."""
+    statement = insert(AttendanceRecord)
+    columns, new_values = AttendanceRecord.__table__.c, statement.excluded
+    return statement.on_conflict_do_update(
+        index_elements=[AttendanceRecord.student_id, AttendanceRecord.date],
+        set_={name: new_values[name] for name in ("status", "minutes_late", "recorded_at")},
+        where=or_(*(columns[name].is_distinct_from(new_values[name]) for name in compared_names)),
+    ).returning(*columns)
+
+
+# The default of recorded_at differs on every retry, so only a supplied one counts as a change.
+UPSERT_WITH_DEFAULT_TIME = build_upsert("status", "minutes_late")
+UPSERT_WITH_SUPPLIED_TIME = build_upsert("status", "minutes_late", "recorded_at")
 
 
 def announce_records(records: Collection[AttendanceRecordResponse], *, notify: bool) -> None:
@@ -49,15 +55,14 @@ def announce_records(records: Collection[AttendanceRecordResponse], *, notify: b
 
 
 def save_attendance(teacher: Teacher, class_date: date, batch: AttendanceBatchRequest) -> None:
-    if not batch.records:
-        return
     student_ids = [record.student_id for record in batch.records]
     require_unique(student_ids, "records.{index}.studentId")
     require_owned(Student, teacher, student_ids)
     now = get_current_time()
-    changed_rows = db.session.connection().execute(
-        UPSERT_RECORD,
-        [
+    rows_by_statement = defaultdict(list)
+    for record in batch.records:
+        statement = UPSERT_WITH_SUPPLIED_TIME if record.recorded_at else UPSERT_WITH_DEFAULT_TIME
+        rows_by_statement[statement].append(
             {
                 **record.model_dump(),
                 "id": uuid4(),
@@ -65,10 +70,12 @@ def save_attendance(teacher: Teacher, class_date: date, batch: AttendanceBatchRe
                 "date": class_date,
                 "recorded_at": record.recorded_at or now,
             }
-            for record in batch.records
-        ],
-    )
-    changed_records = [AttendanceRecordResponse.model_validate(row) for row in changed_rows]
+        )
+    changed_records = [
+        AttendanceRecordResponse.model_validate(changed_row)
+        for statement, rows in rows_by_statement.items()
+        for changed_row in db.session.connection().execute(statement, rows)
+    ]
     announce_records(changed_records, notify=batch.notify)
 
 

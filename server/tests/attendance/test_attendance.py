@@ -124,3 +124,20 @@ def test_invalid_date_is_rejected_by_name(teacher_client, date_text):
     response = teacher_client.get(f"/teacher/attendance/{date_text}")
 
     assert list(response.json["details"]["fields"]) == ["date"]
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_time"),
+    [
+        ({"recordedAt": "2027-01-11T08:00:00Z"}, "2027-01-11T08:00:00Z"),
+        ({}, "2027-01-11T05:00:00Z"),
+    ],
+)
+def test_repeated_status_changes_only_a_supplied_time(
+    teacher_client, student, fields, expected_time
+):
+    record_attendance(teacher_client, student, recordedAt="2027-01-11T05:00:00Z")
+
+    record_attendance(teacher_client, student, **fields)
+
+    assert teacher_client.get(DATE_PATH).json["items"][0]["recordedAt"] == expected_time
