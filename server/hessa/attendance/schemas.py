@@ -14,15 +14,17 @@ MINUTES_PER_DAY = 24 * 60
 class AttendanceRecordRequest(RequestModel):
     student_id: UUID
     status: AttendanceStatus
-    minutes_late: int | None = Field(None, ge=1, le=MINUTES_PER_DAY)
+    minutes_late: int | None = Field(
+        None, ge=0, le=MINUTES_PER_DAY, description="0 is stored as null"
+    )
     recorded_at: InstantInput | None = Field(None, description="Default: the time of the request")
 
     @field_validator("minutes_late")
     @classmethod
     def validate_minutes_late(cls, minutes_late: int | None, info: ValidationInfo) -> int | None:
-        if minutes_late is not None and info.data.get("status", "late") != "late":
+        if minutes_late and info.data.get("status", "late") != "late":
             raise ValueError("minutesLate is allowed only when status is late")
-        return minutes_late
+        return minutes_late or None
 
 
 class AttendanceBatchRequest(RequestModel):

@@ -141,3 +141,10 @@ def test_repeated_status_changes_only_a_supplied_time(
     record_attendance(teacher_client, student, **fields)
 
     assert teacher_client.get(DATE_PATH).json["items"][0]["recordedAt"] == expected_time
+
+
+@pytest.mark.parametrize("status", ["present", "late", "absent"])
+def test_zero_minutes_late_means_none(teacher_client, student, status):
+    record_attendance(teacher_client, student, status=status, minutesLate=0)
+
+    assert teacher_client.get(DATE_PATH).json["items"][0]["minutesLate"] is None
