@@ -30,6 +30,12 @@ def test_only_missing_groups_are_created(teacher_client):
     assert import_roster(teacher_client, content)["createdGroups"] == ["B"]
 
 
+def test_space_between_digits_distinguishes_groups(teacher_client):
+    content = build_csv("Ali,01112345678,Grade 1 1,", "Mona,01112345678,Grade 11,")
+
+    assert import_roster(teacher_client, content)["createdGroups"] == ["Grade 1 1", "Grade 11"]
+
+
 def test_dry_run_stores_nothing(teacher_client):
     import_roster(teacher_client, TWO_STUDENTS, dryRun="true")
 

@@ -39,8 +39,10 @@ UPSERT_STUDENT = INSERT_STUDENT.on_conflict_do_update(
 )
 
 
-def build_group_key(name: str) -> str:
-    return re.sub(r"\d", lambda digit: str(int(digit[0])), build_name_key(name))
+def build_group_key(name: str) -> tuple[str, ...]:
+    """The name key drops spaces, so the numbers follow it to tell "Grade 1 1" from "Grade 11"."""
+    ascii_name = re.sub(r"\d", lambda digit: str(int(digit[0])), name)
+    return build_name_key(ascii_name), *re.findall(r"\d+", ascii_name)
 
 
 def resolve_groups(
