@@ -3,10 +3,10 @@
 Creating one emits nothing: the app refetches its inbox on the event of that record.
 """
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
 
-from pydantic_core import to_json
+from pydantic_core import to_json, to_jsonable_python
 from sqlalchemy import Text, Uuid, bindparam, cast, column, delete, func, select, true, update
 from sqlalchemy.dialects.postgresql import JSONB, insert
 
@@ -83,6 +83,19 @@ def store_notifications(drafts: Sequence[NotificationDraft], *, notify: bool = T
     else:
         rows = fetch_rows(UPDATE_PARAMETERS, drafts=serialize_drafts(drafts))
         emit_record_changed({row.student_id for row in rows}, "notifications")
+
+
+def update_parameters(
+    type_name: NotificationType, target_ids: Collection[UUID], changes: Mapping[str, object]
+) -> None:
+    """Change some parameters of existing notifications, without making them unread."""
+    student_ids = db.session.scalars(
+        update(Notification)
+        .where(Notification.type == type_name, Notification.target_id.in_(target_ids))
+        .values(parameters=Notification.parameters.concat(to_jsonable_python(changes)))
+        .returning(Notification.student_id)
+    )
+    emit_record_changed(set(student_ids), "notifications")
 
 
 def delete_notifications(type_name: NotificationType, target_ids: Collection[UUID]) -> None:

@@ -1,10 +1,9 @@
 """Writes weekly slots and their exceptions."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from hessa.database import db
 from hessa.dates import get_weekday
@@ -22,15 +21,9 @@ FIELDS_BY_TYPE: dict[ExceptionType, list[str]] = {
 }
 
 
-def list_cancellations(slot: ClassSlot) -> Sequence[ClassException]:
-    return db.session.scalars(select(ClassException).filter_by(slot_id=slot.id)).all()
-
-
 def delete_cancellations(slot: ClassSlot) -> None:
-    for cancellation in list_cancellations(slot):
-        cancellations.delete_announcement(cancellation, slot)
-        db.session.delete(cancellation)
-    db.session.flush()
+    cancellations.delete_announcements(slot)
+    db.session.execute(delete(ClassException).filter_by(slot_id=slot.id))
 
 
 def save_slot(teacher: Teacher, slot_id: UUID, request: ClassSlotRequest) -> ClassSlot:
@@ -41,6 +34,8 @@ def save_slot(teacher: Teacher, slot_id: UUID, request: ClassSlotRequest) -> Cla
         if (existing_slot.group_id, existing_slot.weekday) != (request.group_id, request.weekday):
             # Their dates no longer name a class of this slot.
             delete_cancellations(existing_slot)
+        elif existing_slot.start_time != request.start_time:
+            cancellations.update_announcements(existing_slot, request.start_time)
     slot, is_changed = save_owned(ClassSlot, teacher, slot_id, request.model_dump())
     if is_changed:
         emit_group_changed(affected_group_ids, "schedule")
@@ -103,7 +98,7 @@ def save_exception(
 
     exception, is_changed = save_owned(ClassException, teacher, exception_id, values)
     if is_changed and slot:
-        cancellations.announce_cancellation(exception, slot)
+        cancellations.announce_cancellation(teacher, exception, slot)
     elif is_changed:
         emit_group_changed([exception.group_id], "schedule")
     return exception
