@@ -3,6 +3,7 @@
 from datetime import time
 from functools import partial
 
+import time_machine
 from flask import Flask
 
 from dev.seed.client import open_session
@@ -22,7 +23,9 @@ def add_course(app: Flask, timeline: Timeline, logins: Logins, login: TeacherLog
     group_id = teacher.create_record("groups", {"name": course.group})
     classes_by_month = add_schedule(timeline, teacher, group_id, course)
     for student in course.students:
-        student_id = create_student(teacher, group_id, student, logins.students[student.alias])
+        # A student sees only the exams that closed after they joined the group.
+        with time_machine.travel(timeline.get_instant(-365, time.min)):
+            student_id = create_student(teacher, group_id, student, logins.students[student.alias])
         add_history(timeline, teacher, student_id, student, classes_by_month, course.locale)
     for exam in course.exams:
         add_exam(app, timeline, logins, teacher, group_id, exam)

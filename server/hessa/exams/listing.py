@@ -14,6 +14,7 @@ from hessa.exams.schemas import ExamResponse, ExamStatus, StudentExamResponse, S
 from hessa.pagination import PageQuery, decode_cursor, split_page
 from hessa.schemas import InstantInput
 from hessa.students.enrolment import Enrolment
+from hessa.students.models import Student
 
 PAGE_SIZE = 100
 
@@ -38,9 +39,10 @@ SELECT_AVAILABLE_EXAMS = union_all(
     .where(Attempt.state == "in_progress", Attempt.deadline > bindparam("now")),
 ).order_by("closes_at", "id")
 
-# A student who changes group keeps the exams that they attempted.
+GROUP_JOINED_AT = select(Student.group_joined_at).where(Student.id == bindparam("student_id"))
+# A student keeps the exams that they attempted, and has not missed one from before they joined.
 VISIBLE_EXAM_IDS = union(
-    select(Exam.id).where(IS_GROUP_EXAM),
+    select(Exam.id).where(IS_GROUP_EXAM, Exam.closes_at > GROUP_JOINED_AT.scalar_subquery()),
     select(Attempt.exam_id).where(Attempt.student_id == bindparam("student_id")),
 )
 SELECT_PAGE = (

@@ -1,6 +1,7 @@
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hessa.database import Base
@@ -17,6 +18,8 @@ class Student(TeacherOwned):
     )
 
     group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id"), index=True)
+    # A row that SQL inserts without it counts as a member from the group's beginning.
+    group_joined_at: Mapped[datetime] = mapped_column(server_default=text("'epoch'"))
     full_name: Mapped[str]
     parent_phone: Mapped[str]
     code: Mapped[str] = mapped_column(unique=True)

@@ -6,7 +6,7 @@ from uuid import NAMESPACE_OID, UUID, uuid5
 from sqlalchemy import select
 
 from hessa.database import db
-from hessa.dates import get_local_date
+from hessa.dates import get_current_time, get_local_date
 from hessa.errors import ConflictError
 from hessa.normalization import build_name_key
 from hessa.students.events import emit_record_changed, rotate_rooms
@@ -40,6 +40,8 @@ def save_student(teacher: Teacher, student_id: UUID, request: StudentRequest) ->
     if request.code:
         require_unused_code(request.code, student_id)
     values = request.model_dump(exclude_none=True)
+    if existing_student is None or existing_student.group_id != request.group_id:
+        values["group_joined_at"] = get_current_time()
 
     if existing_student is None:
         values.setdefault("code", generate_code(LOGIN_CODE_LENGTH))

@@ -158,6 +158,12 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("teacher_id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "group_joined_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("'epoch'"),
+            nullable=False,
+        ),
         sa.Column("full_name", sa.Text(), nullable=False),
         sa.Column("parent_phone", sa.Text(), nullable=False),
         sa.Column("code", sa.Text(), nullable=False),

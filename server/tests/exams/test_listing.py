@@ -8,6 +8,7 @@ from hessa.exams.listing import list_available_exams, list_group_exams
 from tests.clients import log_in_student
 from tests.exams.factories import (
     CORRECT_CHOICES,
+    UNTIL_CLOSING,
     UNTIL_DEADLINE,
     create_exam,
     format_time,
@@ -16,6 +17,7 @@ from tests.exams.factories import (
     submit_attempt,
 )
 from tests.factories import create_group, create_student, update_student
+from tests.roster.factories import build_csv, import_roster
 
 
 def list_statuses(client, student):
@@ -76,6 +78,48 @@ def test_group_change_keeps_only_the_attempted_exams(
     update_student(teacher_client, student, groupId=create_group(teacher_client).id)
 
     assert [item["id"] for item in list_exams(student_client, student)] == [attempt.examId]
+
+
+@pytest.mark.usefixtures("exam")
+def test_new_student_has_not_missed_an_earlier_exam(app, teacher_client, student, clock):
+    clock.shift(UNTIL_CLOSING)
+
+    classmate = create_student(teacher_client, groupId=student.groupId)
+
+    assert list_statuses(log_in_student(app, classmate), classmate) == []
+
+
+@pytest.mark.usefixtures("exam")
+def test_moved_student_has_not_missed_an_earlier_exam(app, teacher_client, student, clock):
+    classmate = create_student(teacher_client)
+    clock.shift(UNTIL_CLOSING)
+
+    update_student(teacher_client, classmate, groupId=student.groupId)
+
+    assert list_statuses(log_in_student(app, classmate), classmate) == []
+
+
+@pytest.mark.usefixtures("exam")
+def test_edit_within_the_group_keeps_a_missed_exam(teacher_client, student_client, student, clock):
+    clock.shift(UNTIL_CLOSING)
+
+    update_student(teacher_client, student, fullName="Omar Hasan")
+
+    assert list_statuses(student_client, student) == ["missed"]
+
+
+@pytest.mark.parametrize(("group_name", "expected_statuses"), [("A", ["missed"]), ("B", [])])
+def test_import_lists_a_missed_exam_only_in_the_same_group(
+    app, teacher_client, clock, group_name, expected_statuses
+):
+    student = create_student(teacher_client, groupId=create_group(teacher_client, name="A").id)
+    create_exam(teacher_client, student)
+    create_exam(teacher_client, student, groupId=create_group(teacher_client, name="B").id)
+    clock.shift(UNTIL_CLOSING)
+
+    import_roster(teacher_client, build_csv(f"omar hassan,01112345678,{group_name},"))
+
+    assert list_statuses(log_in_student(app, student), student) == expected_statuses
 
 
 def test_exams_are_paged_from_the_latest_closing(

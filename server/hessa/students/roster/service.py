@@ -10,6 +10,7 @@ from sqlalchemy import ARRAY, Text, bindparam, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from hessa.database import AnyRow, db, fetch_rows, matches_any
+from hessa.dates import get_current_time
 from hessa.normalization import build_name_key
 from hessa.students.events import emit_record_changed, rotate_rooms
 from hessa.students.models import Student
@@ -19,7 +20,7 @@ from hessa.students.roster.schemas import ImportAction, ImportedStudent, RosterI
 from hessa.students.service import ATTENDANCE_CODE_LENGTH, LOGIN_CODE_LENGTH, generate_code
 from hessa.teachers.models import Group, Teacher
 
-UPDATED_COLUMNS = ["full_name", "parent_phone", "group_id"]
+UPDATED_COLUMNS = ["full_name", "parent_phone", "group_id", "group_joined_at"]
 INSERTED_COLUMNS = ["id", "teacher_id", "code", "attendance_code", *UPDATED_COLUMNS]
 
 SELECT_STUDENTS = select(Student.__table__).where(
@@ -67,6 +68,11 @@ def build_student_values(row: RosterRow, group: Group, student: AnyRow | None) -
         "id": student.id if student else uuid4(),
         "teacher_id": group.teacher_id,
         "group_id": group.id,
+        "group_joined_at": (
+            student.group_joined_at
+            if student and student.group_id == group.id
+            else get_current_time()
+        ),
         "full_name": row.full_name,
         "parent_phone": row.parent_phone,
         "code": student.code if student else row.code or generate_code(LOGIN_CODE_LENGTH),
