@@ -53,29 +53,27 @@ def build_message(row: AnyRow) -> Message:
 
 
 def claim_email(exam_id: UUID) -> bool:
-    """Commit the claim before sending, so that a slow mail server holds no lock on the exam."""
-    claimed_id = db.session.scalar(
-        update(Exam)
-        .where(Exam.id == exam_id, Exam.marking_email_sent_at.is_(None))
-        .values(marking_email_sent_at=get_current_time())
-        .returning(Exam.id)
+    """Claim it until the transaction ends. A row lock would make edits wait for the mail server."""
+    if not db.session.scalar(select(func.pg_try_advisory_xact_lock(func.hashtext(str(exam_id))))):
+        return False
+    return db.session.scalar(select(Exam.marking_email_sent_at).filter_by(id=exam_id)) is None
+
+
+def send_marking_email(row: AnyRow) -> None:
+    """Send before recording it, so that a crash repeats the email instead of losing it."""
+    try:
+        current_app.extensions["send_email"](build_message(row))
+    except Exception as error:
+        # The remaining emails must still be sent. The error's text can hold the address.
+        logger.warning("The email for exam %s failed with %s", row.id, type(error).__name__)
+        return
+    db.session.execute(
+        update(Exam).filter_by(id=row.id).values(marking_email_sent_at=get_current_time())
     )
-    commit_transaction()
-    return claimed_id is not None
-
-
-def release_email(exam_id: UUID) -> None:
-    db.session.execute(update(Exam).where(Exam.id == exam_id).values(marking_email_sent_at=None))
-    commit_transaction()
 
 
 def send_marking_emails() -> None:
     for row in find_exams_to_mark():
-        if not claim_email(row.id):
-            continue
-        try:
-            current_app.extensions["send_email"](build_message(row))
-        except OSError as error:
-            # SMTP errors are OSErrors too. Their text can hold the address, so it is not logged.
-            logger.warning("The email for exam %s failed with %s", row.id, type(error).__name__)
-            release_email(row.id)
+        if claim_email(row.id):
+            send_marking_email(row)
+        commit_transaction()

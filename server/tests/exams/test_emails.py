@@ -115,6 +115,20 @@ def test_failed_email_is_sent_by_the_next_run(app, submit_and_close, sent_emails
     assert len(sent_emails) == 1
 
 
+def test_email_survives_a_worker_that_exits_while_sending(
+    app, submit_and_close, sent_emails, monkeypatch
+):
+    submit_and_close(ALL_ANSWERS)
+    with monkeypatch.context() as patch:
+        patch.setitem(app.extensions, "send_email", Mock(side_effect=SystemExit))
+        with pytest.raises(SystemExit):
+            send_marking_emails(app)
+
+    send_marking_emails(app)
+
+    assert len(sent_emails) == 1
+
+
 @pytest.mark.parametrize(
     ("title", "expected_ending"),
     [
