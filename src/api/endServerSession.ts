@@ -1,7 +1,7 @@
 import type { Services } from '../services/types';
 import { createApiClient } from './client';
 import { hasErrorCode, isConnectionError } from './errors';
-import { flushSubmissions } from './flushSubmissions';
+import { flushSubmissions } from './exams/flushSubmissions';
 
 interface EndedSession {
   apiUrl: string;

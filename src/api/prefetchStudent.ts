@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { FetchQueryOptions, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { getMonth, getWeekStart, shiftDate, shiftMonth } from '../utils/dates';
 import type { ApiClient } from './client';
@@ -12,10 +12,11 @@ import {
 import type { GradeKind, LinkedStudent } from './types';
 
 const GRADE_KINDS: GradeKind[] = ['test', 'online_exam', 'recitation', 'overall'];
+const MAX_AGE_MS = 12 * 60 * 60 * 1000;
 
 /**
  * Caches what the student's screens first show, and last month, for use offline.
- * A response that is already cached is not requested: its screen refetches it.
+ * A cached response is requested again only after `MAX_AGE_MS`: its screen refetches it on opening.
  */
 export async function prefetchStudent(
   queryClient: QueryClient,
@@ -29,15 +30,26 @@ export async function prefetchStudent(
     ...months.map((month) => ({ month })),
   ];
 
-  await Promise.allSettled([
-    queryClient.ensureQueryData(getSummaryQuery(api, id)),
-    ...months.map((month) => queryClient.ensureQueryData(getAttendanceQuery(api, id, { month }))),
-    ...months.map((month) => queryClient.ensureQueryData(getFeesQuery(api, id, { month }))),
-    ...weekStarts.map((weekStart) =>
-      queryClient.ensureQueryData(getScheduleQuery(api, id, { weekStart })),
-    ),
-    ...gradeFilters.map((filter) =>
-      queryClient.ensureInfiniteQueryData(getGradesQuery(api, id, filter)),
-    ),
+  // `staleTime` cannot express the age limit, because each launch invalidates every query.
+  function isOutdated({ queryKey }: { queryKey: QueryKey }): boolean {
+    const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+    return Date.now() - updatedAt > MAX_AGE_MS;
+  }
+
+  async function prefetchIfOutdated<Data, Key extends QueryKey>(
+    query: FetchQueryOptions<Data, Error, Data, Key>,
+  ): Promise<void> {
+    if (isOutdated(query)) await queryClient.prefetchQuery(query);
+  }
+
+  await Promise.all([
+    prefetchIfOutdated(getSummaryQuery(api, id)),
+    ...months.map((month) => prefetchIfOutdated(getAttendanceQuery(api, id, { month }))),
+    ...months.map((month) => prefetchIfOutdated(getFeesQuery(api, id, { month }))),
+    ...weekStarts.map((weekStart) => prefetchIfOutdated(getScheduleQuery(api, id, { weekStart }))),
+    ...gradeFilters
+      .map((filter) => getGradesQuery(api, id, filter))
+      .filter(isOutdated)
+      .map((query) => queryClient.prefetchInfiniteQuery(query)),
   ]);
 }

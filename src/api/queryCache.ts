@@ -1,14 +1,23 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { onlineManager, QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStorage } from '../services/types';
 import { hasErrorCode } from './errors';
+import { isStudentKey } from './queryKeys';
 
 const STORAGE_KEY = 'hessa.queryCache';
-/** Raise this when a cached response changes shape: a cache of another version is discarded. */
+/**
+ * Raise this when a cached response changes shape. A cache of another version is discarded
+ * instead of migrated, because it holds only copies of what the server has.
+ */
 const FORMAT_VERSION = 1;
 const STALE_TIME_MS = 30_000;
+/** About twice what is prefetched for 12 enrolments. Each browsed week or month adds a response. */
+const MAX_STORED_STUDENT_QUERIES = 400;
 
 export interface QueryCache {
   queryClient: QueryClient;
@@ -22,6 +31,7 @@ export function createQueryCache(storage: KeyValueStorage, sessionId: string | n
   let isWritable = false;
   const persister = createAsyncStoragePersister({
     key: STORAGE_KEY,
+    serialize: serializeCache,
     storage: {
       getItem: (key) => storage.getItem(key),
       removeItem: (key) => storage.removeItem(key),
@@ -53,6 +63,20 @@ export function createQueryCache(storage: KeyValueStorage, sessionId: string | n
 
 export function clearStoredQueryCache(storage: KeyValueStorage): Promise<void> {
   return storage.removeItem(STORAGE_KEY);
+}
+
+function serializeCache({ clientState, ...client }: PersistedClient): string {
+  const sharedQueries = clientState.queries.filter(({ queryKey }) => !isStudentKey(queryKey));
+  const studentQueries = clientState.queries
+    .filter(({ queryKey }) => isStudentKey(queryKey))
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(0, MAX_STORED_STUDENT_QUERIES);
+  // A stored error would make the next launch report a failure before it has sent a request.
+  const queries = [...sharedQueries, ...studentQueries].map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+  }));
+  return JSON.stringify({ ...client, clientState: { ...clientState, queries } });
 }
 
 function createQueryClient(): QueryClient {

@@ -10,3 +10,7 @@ export const queryKeys = {
   studentResource: (studentId: string, resource: StudentResource) =>
     ['student', studentId, resource] as const,
 };
+
+export function isStudentKey(queryKey: readonly unknown[]): boolean {
+  return queryKey[0] === 'student';
+}

@@ -22,6 +22,20 @@ export function removeStudentFromCache(queryClient: QueryClient, studentId: stri
   void queryClient.resetQueries({ queryKey: queryKeys.notifications });
 }
 
+/** Figures such as this month's attendance and the next class depend on the student's `today`. */
+export function invalidateAfterDateChange(queryClient: QueryClient, students: LinkedStudent[]) {
+  const cachedStudents = queryClient.getQueryData<LinkedStudents>(queryKeys.students)?.items ?? [];
+  const changedStudents = students.filter(({ id, today }) =>
+    cachedStudents.some((cached) => cached.id === id && cached.today !== today),
+  );
+  if (changedStudents.length === 0) return;
+
+  for (const { id } of changedStudents) {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.student(id) });
+  }
+  void queryClient.invalidateQueries({ queryKey: queryKeys.familyOverview });
+}
+
 function updateStudentList(
   queryClient: QueryClient,
   update: (items: LinkedStudent[]) => LinkedStudent[],

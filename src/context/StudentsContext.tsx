@@ -3,7 +3,7 @@ import { createContext } from 'react';
 import type { LinkedStudent } from '../api/types';
 import { useRequiredContext } from './useRequiredContext';
 
-export interface StudentsContextValue {
+interface StudentsContextValue {
   students: LinkedStudent[];
   selectedStudent: LinkedStudent;
   isFamilySelected: boolean;

@@ -26,7 +26,7 @@ export function StudentsProvider({ fallback, children }: StudentsProviderProps) 
     return selectedStudent && { students, selectedStudent, isFamilySelected };
   }, [students, selection]);
 
-  useRemovedStudentCleanup(students);
+  useRemovedStudentCleanup(students, data?.items ?? []);
 
   return value ? <StudentsContext value={value}>{children}</StudentsContext> : fallback;
 }

@@ -72,7 +72,6 @@ function reduceSignedInState(state: SignedInState, action: SignedInAction): Sess
           ...state.session,
           studentIds: [...new Set([...state.session.studentIds, action.studentId])],
         },
-        selection: { studentId: action.studentId, isFamily: false },
         inactiveStudentIds: state.inactiveStudentIds.filter((id) => id !== action.studentId),
       };
     case 'studentRemoved':

@@ -1,15 +1,14 @@
+import { createSerialQueue } from '../services/serialQueue';
+import { createStoredValue } from '../services/storedValue';
 import type { Services } from '../services/types';
-import { createStoredValue } from '../utils/storedValue';
 import type { Selection, Session } from './sessionReducer';
-
-const FORMAT_VERSION = 1;
 
 interface CurrentSessionRecord {
   session: Omit<Session, 'token'>;
   selection?: Selection;
 }
 
-export interface StoredToken {
+interface StoredToken {
   sessionId: string;
   token: string;
   /** The signed-in student, whose queued submissions the token can send. Null for a parent. */
@@ -28,21 +27,16 @@ export function createSessionStore({
   storage,
   secureStorage,
 }: Pick<Services, 'storage' | 'secureStorage'>) {
-  const record = createStoredValue<CurrentSessionRecord>(storage, 'hessa.session', FORMAT_VERSION);
-  const tokens = createStoredValue<StoredToken[]>(secureStorage, 'hessa.tokens', FORMAT_VERSION);
+  const record = createStoredValue<CurrentSessionRecord>(storage, 'hessa.session');
+  const tokens = createStoredValue<StoredToken[]>(secureStorage, 'hessa.tokens');
   const readTokens = async () => (await tokens.read()) ?? [];
 
   // Operations span both stores and rewrite the token list, so they run one at a time.
-  let lastOperation: Promise<unknown> = Promise.resolve();
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  const enqueueOperation = createSerialQueue();
 
   return {
     readCurrentSession: () =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         const current = await record.read();
         if (!current) return null;
         const stored = (await readTokens()).find((item) => item.sessionId === current.session.id);
@@ -51,25 +45,25 @@ export function createSessionStore({
       }),
 
     startSession: ({ token, ...session }: Session) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         const studentId = session.role === 'student' ? (session.studentIds[0] ?? null) : null;
         await tokens.write([...(await readTokens()), { sessionId: session.id, token, studentId }]);
         await record.write({ session });
       }),
 
     updateCurrentSession: ({ token: _token, ...session }: Session, selection: Selection) =>
-      enqueue(() => record.write({ session, selection })),
+      enqueueOperation(() => record.write({ session, selection })),
 
-    endCurrentSession: () => enqueue(() => record.remove()),
+    endCurrentSession: () => enqueueOperation(() => record.remove()),
 
     readEndedTokens: () =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         const currentSessionId = (await record.read())?.session.id;
         return (await readTokens()).filter(({ sessionId }) => sessionId !== currentSessionId);
       }),
 
     removeToken: (sessionId: string) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         const remaining = (await readTokens()).filter((item) => item.sessionId !== sessionId);
         await (remaining.length > 0 ? tokens.write(remaining) : tokens.remove());
       }),

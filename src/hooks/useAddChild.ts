@@ -11,7 +11,7 @@ export function useAddChild(): (code: string) => Promise<void> {
   const api = useApi();
   const services = useServices();
   const queryClient = useQueryClient();
-  const { addStudent } = useSessionActions();
+  const { addStudent, selectStudent } = useSessionActions();
 
   return async (code) => {
     const student = await getResponseData(
@@ -22,5 +22,6 @@ export function useAddChild(): (code: string) => Promise<void> {
     );
     await addStudentToCache(queryClient, student);
     addStudent(student.id);
+    selectStudent(student.id);
   };
 }

@@ -7,9 +7,7 @@ export function useIsLanguageRestored(services: Services): boolean {
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
-    restoreLanguage(services)
-      .catch(console.warn)
-      .finally(() => setIsRestored(true));
+    void restoreLanguage(services).then(() => setIsRestored(true));
   }, [services]);
 
   return isRestored;

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { useIsOnline } from './useIsOnline';
 import { useTheme } from './useTheme';
 
 export type RefreshHandler = () => Promise<unknown>;
@@ -9,7 +8,6 @@ export type RefreshHandler = () => Promise<unknown>;
 /** The `refreshControl` of a scroll view. It spins for a pull only, not for background refetches. */
 export function usePullToRefresh(onRefresh?: RefreshHandler) {
   const { colors } = useTheme();
-  const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
 
@@ -20,8 +18,7 @@ export function usePullToRefresh(onRefresh?: RefreshHandler) {
 
   return (
     <RefreshControl
-      // An offline refetch stays pending until the device reconnects.
-      refreshing={isRefreshing && isOnline}
+      refreshing={isRefreshing}
       onRefresh={handleRefresh}
       tintColor={colors.textSecondary}
     />

@@ -1,17 +1,25 @@
+import { createStoredValue } from '../services/storedValue';
 import type { Services } from '../services/types';
-import { createStoredValue } from '../utils/storedValue';
 import { i18n, type Language } from './index';
 
 type LanguageServices = Pick<Services, 'locale' | 'storage'>;
 
-const FORMAT_VERSION = 1;
-
 function getStoredLanguage({ storage }: LanguageServices) {
-  return createStoredValue<Language>(storage, 'hessa.language', FORMAT_VERSION);
+  return createStoredValue<Language>(storage, 'hessa.language');
 }
 
-/** Applies the stored language. The first launch takes the device's language and stores it. */
+/** Applies the stored language. Never rejects. */
 export async function restoreLanguage(services: LanguageServices): Promise<void> {
+  try {
+    await applyStoredLanguage(services);
+  } catch {
+    // iOS keeps the layout direction that the last launch set, and each language has its own.
+    await i18n.changeLanguage(services.locale.getLayoutDirection() === 'rtl' ? 'ar' : 'en');
+  }
+}
+
+/** The first launch takes the device's language and stores it. */
+async function applyStoredLanguage(services: LanguageServices): Promise<void> {
   const language = await getStoredLanguage(services).read();
   if (language === null) {
     await changeLanguage(services, services.locale.getDeviceLanguage() === 'ar' ? 'ar' : 'en');

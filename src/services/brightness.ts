@@ -1,5 +1,6 @@
 import { getBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
 
+import { createSerialQueue } from './serialQueue';
 import type { Brightness } from './types';
 
 const FULL_BRIGHTNESS = 1;
@@ -7,13 +8,8 @@ const FULL_BRIGHTNESS = 1;
 export function createBrightness(): Brightness {
   // iOS keeps an app's brightness until the device locks, so the app restores the level itself.
   let previousLevel: number | null = null;
-  let lastOperation = Promise.resolve();
-
   // Operations run in call order. Otherwise a quick `restore` could precede the `raise` it undoes.
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const enqueueOperation = createSerialQueue();
 
   return {
     raise: () =>

@@ -19,8 +19,9 @@ import { temporaryFiles, viewCapture } from './viewCapture';
 
 /** Builds the iPhone's services. Call it once: it installs listeners for the life of the app. */
 export function createDeviceServices(apiUrl: string): Services {
+  const appLifecycle = createAppLifecycle();
   return {
-    appLifecycle: createAppLifecycle(),
+    appLifecycle,
     brightness: createBrightness(),
     clock,
     dialogs,
@@ -29,7 +30,7 @@ export function createDeviceServices(apiUrl: string): Services {
     keepAwake,
     links,
     locale,
-    network: createNetworkStatus(apiUrl),
+    network: createNetworkStatus(apiUrl, appLifecycle),
     photoLibrary,
     push: createPushService(),
     secureStorage,

@@ -1,9 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 
 import { createObservableValue } from './observableValue';
-import type { NetworkStatus } from './types';
+import type { AppLifecycle, NetworkStatus } from './types';
 
-export function createNetworkStatus(apiUrl: string): NetworkStatus {
+export function createNetworkStatus(apiUrl: string, appLifecycle: AppLifecycle): NetworkStatus {
   // The default probe goes to a third party, and says nothing about this app's server.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health/live`,
@@ -15,6 +15,11 @@ export function createNetworkStatus(apiUrl: string): NetworkStatus {
   NetInfo.addEventListener((state) =>
     isOnline.set(state.isConnected !== false && state.isInternetReachable !== false),
   );
+
+  // iOS reports no change of connection to a suspended app, and fails the probe that was running.
+  appLifecycle.subscribe((isForeground) => {
+    if (isForeground) void NetInfo.refresh();
+  });
 
   return { isOnline: isOnline.get, subscribe: isOnline.subscribe };
 }

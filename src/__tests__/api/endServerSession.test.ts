@@ -1,10 +1,10 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { endServerSession } from '../../api/endServerSession';
 import { ApiError } from '../../api/errors';
-import { flushSubmissions } from '../../api/flushSubmissions';
+import { flushSubmissions } from '../../api/exams/flushSubmissions';
 import { API_URL, fakeApi } from '../support/fakeApi';
 
-jest.mock('../../api/flushSubmissions');
+jest.mock('../../api/exams/flushSubmissions');
 
 function endStudentSession(submissionError: ApiError) {
   jest.mocked(flushSubmissions).mockRejectedValue(submissionError);

@@ -20,10 +20,14 @@ function saveCache({ queryClient, persistOptions }: QueryCache) {
   return persistQueryClientSave({ queryClient, ...persistOptions });
 }
 
-async function restoreData(storage: KeyValueStorage, sessionId: string) {
+async function restoreClient(storage: KeyValueStorage, sessionId: string) {
   const { queryClient, persistOptions } = createQueryCache(storage, sessionId);
   await persistQueryClientRestore({ queryClient, ...persistOptions });
-  return queryClient.getQueryData(QUERY_KEY);
+  return queryClient;
+}
+
+async function restoreData(storage: KeyValueStorage, sessionId: string) {
+  return (await restoreClient(storage, sessionId)).getQueryData(QUERY_KEY);
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -64,4 +68,47 @@ it('drops a write that is due after the session has ended', async () => {
   await saveCache(cache);
 
   expect(storage.items.size).toBe(0);
+});
+
+it('does not restore the error of a refetch that failed in an earlier launch', async () => {
+  const storage = createFakeStorage();
+  const cache = createFilledCache(storage);
+  const queryFn = () => Promise.reject(new Error('Refetch failed'));
+  await cache.queryClient.prefetchQuery({ queryKey: QUERY_KEY, queryFn, staleTime: 0 });
+
+  await saveCache(cache);
+
+  const queryClient = await restoreClient(storage, 'session-1');
+  expect(queryClient.getQueryState(QUERY_KEY)).toMatchObject({ status: 'success', error: null });
+});
+
+describe('with 1,000 cached responses', () => {
+  const getWeekKey = (index: number) => ['student', 'student-1', 'schedule', index];
+
+  async function restoreLargeCache() {
+    const storage = createFakeStorage();
+    const cache = createFilledCache(storage);
+    cache.queryClient.setQueryData(['students'], 'list', { updatedAt: 1 });
+    for (let index = 0; index < 1000; index += 1) {
+      cache.queryClient.setQueryData(getWeekKey(index), 'week', { updatedAt: 10 + index });
+    }
+    await saveCache(cache);
+    return restoreClient(storage, 'session-1');
+  }
+
+  it('stores only the most recently updated', async () => {
+    const queryClient = await restoreLargeCache();
+
+    const weeks = [0, 999].map((index) => queryClient.getQueryData(getWeekKey(index)));
+
+    expect(weeks).toEqual([undefined, 'week']);
+  });
+
+  it('keeps the list of students, without which no screen opens', async () => {
+    const queryClient = await restoreLargeCache();
+
+    const list = queryClient.getQueryData(['students']);
+
+    expect(list).toBe('list');
+  });
 });

@@ -27,8 +27,8 @@ async function queueSubmission() {
   return { ...view, server };
 }
 
-async function signOut() {
-  await pressControl('Back to exams');
+async function signOut(exitLabel = 'Back to exams') {
+  await pressControl(exitLabel);
   fireEvent.press(screen.getByTestId('tab-Home'));
   await pressControl('Settings');
   await pressControl('Sign out');
@@ -104,6 +104,17 @@ it('warns about an unsent submission at sign-out', async () => {
   const { services } = await queueSubmission();
 
   await signOut();
+
+  expect(services.dialogs.lastConfirmation?.message).toMatch(/exam/);
+});
+
+it('warns at sign-out about unsent answers of a running exam', async () => {
+  serveExams();
+  const { services } = await startExamInApp();
+  await setOnline(services, false);
+  await pressControl('Red', 'radio');
+
+  await signOut('Leave exam');
 
   expect(services.dialogs.lastConfirmation?.message).toMatch(/exam/);
 });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getStoredText, returnToForeground } from '../support/appActions';
+import { createSessionStore } from '../../context/sessionStore';
+import { getStoredText, returnToForeground, setOnline } from '../support/appActions';
 import { createGrade, createStudent, createSummary } from '../support/factories';
 import { createErrorResponse, fakeApi } from '../support/fakeApi';
 import { renderApp } from '../support/renderApp';
@@ -83,4 +84,33 @@ it('stays signed in, with the cached cards, when the server fails', async () => 
 
   await screen.findByText(/Last updated/);
   expect(screen.getByText('Quiz of omar')).toBeOnTheScreen();
+});
+
+it('takes in a child whom the server linked although its response was lost', async () => {
+  const services = await renderHome([omar]);
+  fakeApi.on('GET /students', { items: [omar, laila], inactiveIds: [] });
+
+  await returnToForeground(services);
+
+  await waitFor(async () => {
+    const stored = await createSessionStore(services).readCurrentSession();
+    expect(stored?.session.studentIds).toEqual(['omar', 'laila']);
+  });
+  expect(screen.getByText('Quiz of omar')).toBeOnTheScreen();
+});
+
+it("deletes a removed child's records at launch if the app closed before it could", async () => {
+  answerSummaries();
+  const { services, unmount } = await renderApp({ students: [omar, laila] });
+  await waitFor(() => expect(getStoredText(services.storage)).toContain('Quiz of laila'));
+  unmount();
+  const store = createSessionStore(services);
+  const { session } = (await store.readCurrentSession())!;
+  const selection = { studentId: 'omar', isFamily: false };
+  await store.updateCurrentSession({ ...session, studentIds: ['omar'] }, selection);
+  await setOnline(services, false);
+
+  await renderApp({ services, isSignedIn: false });
+
+  await waitFor(() => expect(getStoredText(services.storage)).not.toMatch(/Quiz of laila|Laila/));
 });

@@ -100,3 +100,15 @@ it('offers a restart after an error in a screen', async () => {
   await waitFor(() => expect(services.locale.reloadCount).toBe(1));
   consoleError.mockRestore();
 });
+
+it('keeps the session and the token that a newer release stored', async () => {
+  const services = await launchAndCacheHome();
+  const storedText = JSON.stringify({ formatVersion: 999, value: {} });
+  services.storage.items.set('hessa.session', storedText);
+  fakeApi.on('POST /auth/logout');
+
+  await renderApp({ services, isSignedIn: false });
+
+  expect(services.storage.items.get('hessa.session')).toBe(storedText);
+  expect(fakeApi.getRequests('POST /auth/logout')).toEqual([]);
+});

@@ -100,3 +100,14 @@ it("keeps the next user signed in when the earlier user's token has expired", as
   expect(getStoredText(services.secureStorage)).toContain('next-user');
   expect(screen.getByText('3 of 4 classes')).toBeOnTheScreen();
 });
+
+it('sends one logout at a launch with an ended session', async () => {
+  const { services, unmount } = await signOutOffline();
+  unmount();
+  await setOnline(services, true);
+
+  await renderApp({ services, isSignedIn: false });
+
+  await waitFor(() => expect(services.secureStorage.items.size).toBe(0));
+  expect(fakeApi.getRequests('POST /auth/logout')).toHaveLength(1);
+});

@@ -42,3 +42,12 @@ it('does not reload again when the layout direction failed to apply', async () =
 
   expect(services.locale.reloadCount).toBe(0);
 });
+
+it('follows the layout direction when the stored language is unreadable', async () => {
+  const services = createFakeServices({ layoutDirection: 'rtl' });
+  jest.spyOn(services.storage, 'getItem').mockRejectedValue(new Error('The device is locked.'));
+
+  await restoreLanguage(services);
+
+  expect(i18n.language).toBe('ar');
+});

@@ -2,15 +2,16 @@ import { reactNativeModules } from '../support/nativeModules';
 
 import { DeviceEventEmitter } from 'react-native';
 
+import { createFakeAppLifecycle } from '../../../dev/fakes/system';
 import { createNetworkStatus } from '../../services/network';
 
 const API_URL = 'https://api.test';
 const RETRY_INTERVAL_MS = 5_000;
 const fetchMock = jest.fn();
 
-async function startNetworkStatus() {
+async function startNetworkStatus(appLifecycle = createFakeAppLifecycle()) {
   reactNativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ isConnected: true });
-  const network = createNetworkStatus(API_URL);
+  const network = createNetworkStatus(API_URL, appLifecycle);
   await jest.advanceTimersByTimeAsync(0);
   return network;
 }
@@ -70,4 +71,16 @@ it('reports each change of connection once', async () => {
   await emitConnectionChange(true);
 
   expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+it('is online in the foreground after the connection returned while the app was suspended', async () => {
+  const appLifecycle = createFakeAppLifecycle();
+  const network = await startNetworkStatus(appLifecycle);
+  await emitConnectionChange(false);
+  appLifecycle.setForeground(false);
+
+  appLifecycle.setForeground(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(network.isOnline()).toBe(true);
 });

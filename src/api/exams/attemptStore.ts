@@ -1,10 +1,8 @@
 import { createObservableValue } from '../../services/observableValue';
+import { createSerialQueue } from '../../services/serialQueue';
+import { createStoredValue } from '../../services/storedValue';
 import type { KeyValueStorage } from '../../services/types';
-import { createStoredValue } from '../../utils/storedValue';
 import { type LocalAttempt, mergeAttemptLists } from './localAttempt';
-
-/** A release that raises this must convert the stored attempts: they exist nowhere else. */
-const FORMAT_VERSION = 1;
 
 export interface AttemptStoreState {
   attempts: LocalAttempt[];
@@ -30,16 +28,16 @@ export function getAttemptStore(storage: KeyValueStorage, studentId: string): At
 /** Changes apply in memory at once, so an exam continues when the storage fails. */
 function createAttemptStore(storage: KeyValueStorage, studentId: string) {
   const key = `hessa.attempts.${studentId}`;
-  const stored = createStoredValue<LocalAttempt[]>(storage, key, FORMAT_VERSION);
+  const stored = createStoredValue<LocalAttempt[]>(storage, key);
   const state = createObservableValue<AttemptStoreState>({ attempts: [], hasStorageFailed: false });
   const getAttempts = () => state.get().attempts;
 
   /** What the storage holds, or null until it has been read. */
   let storedAttempts: LocalAttempt[] | null = null;
-  let lastSave = Promise.resolve();
+  const enqueueOperation = createSerialQueue();
 
   async function readAttempts(): Promise<void> {
-    storedAttempts = (await stored.read().catch(ignoreSyntaxError)) ?? [];
+    storedAttempts = (await stored.read()) ?? [];
     state.set({ ...state.get(), attempts: mergeAttemptLists(storedAttempts, getAttempts()) });
   }
 
@@ -59,11 +57,10 @@ function createAttemptStore(storage: KeyValueStorage, studentId: string) {
 
   /** Reads the storage if it has not been read, and writes any change. Never rejects. */
   function syncStorage(): Promise<void> {
-    lastSave = lastSave.then(writeAttempts).then(
+    return enqueueOperation(writeAttempts).then(
       () => setStorageFailed(false),
       () => setStorageFailed(true),
     );
-    return lastSave;
   }
 
   function setAttempts(attempts: LocalAttempt[]): void {
@@ -83,10 +80,4 @@ function createAttemptStore(storage: KeyValueStorage, studentId: string) {
     removeAttempt: (attemptId: string) =>
       setAttempts(getAttempts().filter(({ id }) => id !== attemptId)),
   };
-}
-
-/** Text that is not JSON never becomes readable, so it must not block later writes. */
-function ignoreSyntaxError(error: unknown): null {
-  if (error instanceof SyntaxError) return null;
-  throw error;
 }

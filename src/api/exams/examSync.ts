@@ -1,6 +1,7 @@
 import type { Services } from '../../services/types';
 import type { ApiClient } from '../client';
 import { hasErrorCode } from '../errors';
+import { createRetryingTask, runAll } from '../retryingTask';
 import { getAttemptStore } from './attemptStore';
 import { createExamRequests } from './examRequests';
 import {
@@ -15,7 +16,6 @@ import {
   type LocalAttempt,
   type QueuedAttempt,
 } from './localAttempt';
-import { createRetryingTask } from './retryingTask';
 import { createServerClock } from './serverClock';
 import type { Attempt } from './types';
 
@@ -35,10 +35,11 @@ export function createExamSync({ api, services, studentId, onSubmitted }: ExamSy
   const serverClock = createServerClock(services);
   const requests = createExamRequests(api, serverClock);
   // The tasks are separate so that a stalled upload never delays a submission.
-  const uploadTask = createRetryingTask(services.clock, async () => {
-    await confirmTime();
-    await runAll(getOpenAttempts().filter(hasUnsentAnswers).map(uploadAnswers));
-  });
+  const uploadTask = createRetryingTask(services.clock, () =>
+    confirmTime().finally(() =>
+      runAll(getOpenAttempts().filter(hasUnsentAnswers).map(uploadAnswers)),
+    ),
+  );
   const submissionTask = createRetryingTask(services.clock, () =>
     runAll(store.getAttempts().filter(isQueued).map(sendSubmission)),
   );
@@ -100,7 +101,7 @@ export function createExamSync({ api, services, studentId, onSubmitted }: ExamSy
     serverClock,
     requests,
     submitAttempt,
-    getSubmissionError: submissionTask.getLastError,
+    getLastError: () => submissionTask.getLastError() ?? uploadTask.getLastError(),
 
     /** Reads what earlier launches stored. Must resolve before `tick` or `flush` is called. */
     async restore(): Promise<void> {
@@ -144,10 +145,4 @@ export function createExamSync({ api, services, studentId, onSubmitted }: ExamSy
       await submissionTask.runIfDue();
     },
   };
-}
-
-/** Like `Promise.all`, but rejects only after every operation has settled. */
-async function runAll(operations: Promise<void>[]): Promise<void> {
-  await Promise.allSettled(operations);
-  await Promise.all(operations);
 }

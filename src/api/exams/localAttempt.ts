@@ -1,5 +1,7 @@
 import type { Answers, Attempt, Question } from './types';
 
+/** The server's limit. A longer answer would have the whole submission refused at every retry. */
+export const MAX_TEXT_LENGTH = 2000;
 const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
 
 /** An attempt as the phone keeps it, from its start until the server acknowledges a submission. */
@@ -62,8 +64,8 @@ export function applyAnswer(
   questionId: string,
   answer: string[],
 ): LocalAttempt {
-  // A length limit can cut an emoji in half, and the server refuses such text.
-  const values = answer.map((value) => value.replace(LONE_SURROGATE, ''));
+  // The length limit can cut an emoji in half, and the server refuses such text.
+  const values = answer.map((value) => value.slice(0, MAX_TEXT_LENGTH).replace(LONE_SURROGATE, ''));
   const answers = { ...attempt.answers, [questionId]: values };
   return { ...attempt, answers, revision: attempt.revision + 1 };
 }

@@ -1,8 +1,7 @@
+import { createStoredValue } from '../../services/storedValue';
 import type { Services } from '../../services/types';
-import { createStoredValue } from '../../utils/storedValue';
 import { REQUEST_TIMEOUT_MS } from '../client';
 
-const FORMAT_VERSION = 1;
 /** The largest difference between the two device clocks' changes that is not a jump. */
 const JUMP_THRESHOLD_MS = 2000;
 
@@ -20,7 +19,7 @@ export type ServerClock = ReturnType<typeof createServerClock>;
 
 /** Estimates the server's time, in milliseconds since the Unix epoch. */
 export function createServerClock({ clock, storage }: Pick<Services, 'clock' | 'storage'>) {
-  const stored = createStoredValue<StoredEstimate>(storage, 'hessa.serverTime', FORMAT_VERSION);
+  const stored = createStoredValue<StoredEstimate>(storage, 'hessa.serverTime');
   let lastReading = readClocks();
   let serverTime = lastReading.wallTime;
   let isConfirmed = false;

@@ -1,10 +1,8 @@
 import { queryOptions } from '@tanstack/react-query';
 
+import { createStoredValue, type StoredValue } from '../../services/storedValue';
 import type { KeyValueStorage, PushService } from '../../services/types';
-import { createStoredValue, type StoredValue } from '../../utils/storedValue';
 import { NOTIFICATION_TYPES, type NotificationType } from './types';
-
-const FORMAT_VERSION = 1;
 
 export interface PushPreferences {
   /** Preferences end with their session, so that the next user of the device misses no push. */
@@ -14,7 +12,7 @@ export interface PushPreferences {
 }
 
 export function getStoredPushPreferences(storage: KeyValueStorage): StoredValue<PushPreferences> {
-  return createStoredValue(storage, 'hessa.pushPreferences', FORMAT_VERSION);
+  return createStoredValue(storage, 'hessa.pushPreferences');
 }
 
 export function getPushPreferencesQuery(storage: KeyValueStorage, sessionId: string) {

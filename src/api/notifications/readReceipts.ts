@@ -1,10 +1,9 @@
+import { createStoredValue } from '../../services/storedValue';
 import type { KeyValueStorage } from '../../services/types';
-import { createStoredValue } from '../../utils/storedValue';
 import type { ApiClient } from '../client';
 import { hasErrorCode } from '../errors';
 
 const KEY_PREFIX = 'hessa.readReceipt.';
-const FORMAT_VERSION = 1;
 
 export interface ReadReceipt {
   /** Null for "Read all". */
@@ -30,13 +29,18 @@ export function createReadReceiptQueue(
   sessionId: string,
 ): ReadReceiptQueue {
   const sessionPrefix = `${KEY_PREFIX}${sessionId}.`;
-  const getEntry = (key: string) => createStoredValue<ReadReceipt>(storage, key, FORMAT_VERSION);
+  const getEntry = (key: string) => createStoredValue<ReadReceipt>(storage, key);
   const getKey = ({ notificationId, through }: ReadReceipt) =>
     `${sessionPrefix}${notificationId ?? 'all'}.${through}`;
 
   async function getPending(): Promise<ReadReceipt[]> {
     const keys = await findKeys(storage, sessionPrefix);
-    const receipts = await Promise.all(keys.map((key) => getEntry(key).read()));
+    // An unreadable receipt stays stored, and blocks neither the inbox nor the other receipts.
+    const readReceipt = (key: string) =>
+      getEntry(key)
+        .read()
+        .catch(() => null);
+    const receipts = await Promise.all(keys.map(readReceipt));
     return receipts.filter((receipt) => receipt !== null);
   }
 

@@ -95,3 +95,14 @@ it('stores a new attempt over text that is not JSON', async () => {
   const relaunchedPhone = await launchExamSync(await phone.kill());
   expect(relaunchedPhone.getAttempt()).toBeDefined();
 });
+
+it('never overwrites the attempts that a newer release stored', async () => {
+  serveExams();
+  const services = createFakeServices();
+  const storedText = JSON.stringify({ formatVersion: 999, value: { attemptsById: {} } });
+  services.storage.items.set(STORAGE_KEY, storedText);
+
+  const phone = await startExamSync(services);
+
+  expect((await phone.kill()).storage.items.get(STORAGE_KEY)).toBe(storedText);
+});

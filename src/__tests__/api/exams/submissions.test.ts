@@ -1,4 +1,4 @@
-import { flushSubmissions } from '../../../api/flushSubmissions';
+import { flushSubmissions } from '../../../api/exams/flushSubmissions';
 import { createAttempt, getInstant, MINUTE_MS } from '../../support/examFactories';
 import { launchExamSync, setUpExamClock, startExamSync } from '../../support/examSyncHarness';
 import { createErrorResponse, fakeApi } from '../../support/fakeApi';

@@ -1,12 +1,12 @@
-import type { Clock } from '../../services/types';
+import type { Clock } from '../services/types';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 export interface RetryingTask {
-  /** Starts the task, or joins the run in progress. Never rejects. */
+  /** Runs the task now, or after the run in progress, whose input may be outdated. Never rejects. */
   run(): Promise<void>;
-  /** Like `run`, but does nothing during the delay that follows a failure. */
+  /** Joins the run in progress, or starts one unless a failure's retry delay is still running. */
   runIfDue(): Promise<void>;
   /** The reason for which the last run failed, or null if it succeeded. */
   getLastError(): unknown;
@@ -43,11 +43,17 @@ export function createRetryingTask(clock: Clock, task: () => Promise<void>): Ret
   return {
     run() {
       resetBackoff();
-      return runOnce();
+      return currentRun ? currentRun.then(runOnce) : runOnce();
     },
     async runIfDue() {
-      if (clock.getMonotonicTime() >= retryTime) await runOnce();
+      if (currentRun || clock.getMonotonicTime() >= retryTime) await runOnce();
     },
     getLastError: () => lastError,
   };
+}
+
+/** Like `Promise.all`, but rejects only after every operation has settled. */
+export async function runAll(operations: Promise<void>[]): Promise<void> {
+  await Promise.allSettled(operations);
+  await Promise.all(operations);
 }
