@@ -5,8 +5,9 @@ from pathlib import Path
 from typing import Any, cast
 
 from apiflask import APIFlask
-from flask import Response
+from flask import Request, Response
 from flask_mail import Message
+from werkzeug.exceptions import RequestEntityTooLarge
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from hessa.blueprints import BLUEPRINTS
@@ -24,7 +25,17 @@ from hessa.request_logging import register_request_logging
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
+class LimitedRequest(Request):
+    def on_json_loading_failed(self, e: ValueError | None) -> Any:
+        # Werkzeug cuts a chunked body at max_content_length instead of raising.
+        if self.content_length is None and len(self.get_data()) == self.max_content_length:
+            raise RequestEntityTooLarge
+        return super().on_json_loading_failed(e)
+
+
 class Application(APIFlask):
+    request_class = LimitedRequest
+
     def log_exception(self, exc_info: Any) -> None:
         # Flask's own message names the path, which can hold a calendar token.
         self.logger.error("Unhandled exception", exc_info=exc_info)

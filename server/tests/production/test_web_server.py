@@ -1,3 +1,4 @@
+import json
 import subprocess
 import sys
 from concurrent.futures import ThreadPoolExecutor
@@ -6,6 +7,7 @@ import httpx
 import pytest
 from sqlalchemy import text
 
+from hessa.limits import MAX_JSON_BYTES
 from tests.locks import wait_until_blocked
 from tests.processes import SERVER_DIRECTORY, TIMEOUT_SECONDS, WebServer, wait_until
 
@@ -101,3 +103,13 @@ def test_queued_teacher_writes_leave_connections_for_other_requests(
 
         assert response.status_code == 200
         assert {write.result().status_code for write in writes} == {200}
+
+
+def test_oversized_chunked_body_names_the_limit(web_server, teacher_client):
+    chunks = iter([json.dumps({"name": "A" * MAX_JSON_BYTES}).encode()])
+
+    with web_server.create_client(teacher_client.token) as client:
+        response = client.patch("/teacher/profile", content=chunks)
+
+    assert response.status_code == 413
+    assert "1 MB" in response.json()["message"]
