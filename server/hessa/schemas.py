@@ -90,6 +90,7 @@ def build_text_constraints(max_length: int) -> StringConstraints:
 
 
 NoNullCharacter = AfterValidator(reject_null_character)
+# Apply it last: a bound that follows a validator is misspelt in the JSON schema.
 InCents = AfterValidator(quantize_to_cents)
 BlankAsNone = BeforeValidator(convert_blank_to_none)
 
@@ -108,7 +109,9 @@ InstantInput = Annotated[
 ]
 ClockTimeInput = Annotated[time, BeforeValidator(parse_clock_time), CLOCK_TIME_SCHEMA]
 MoneyInput = Annotated[Decimal, Field(max_digits=12, decimal_places=2), InCents]
+PositiveMoneyInput = Annotated[Decimal, Field(gt=0, max_digits=12, decimal_places=2), InCents]
 ScoreInput = Annotated[Decimal, Field(ge=0, max_digits=8, decimal_places=2), InCents]
+PositiveScoreInput = Annotated[Decimal, Field(gt=0, max_digits=8, decimal_places=2), InCents]
 
 ClockTime = Annotated[
     time, PlainSerializer(lambda value: value.isoformat("minutes"), str), CLOCK_TIME_SCHEMA

@@ -1,4 +1,5 @@
 from datetime import datetime
+from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
@@ -9,7 +10,7 @@ from hessa.exams.questions import QuestionType
 from hessa.exams.schemas import MAX_OPTIONS, AttemptSummaryResponse, ExamResponse, QuestionResponse
 from hessa.limits import MAX_QUESTIONS
 from hessa.pagination import Page
-from hessa.schemas import InstantInput, LongText, RequestModel, ScoreInput, ShortText
+from hessa.schemas import InCents, InstantInput, LongText, RequestModel, ScoreInput, ShortText
 
 MAX_DURATION_MIN = 24 * 60
 MAX_POINTS = 1_000
@@ -23,7 +24,7 @@ class QuestionRequest(RequestModel):
     correct_options: list[int] = Field(
         [], max_length=MAX_OPTIONS, description="Indexes into options"
     )
-    points: Annotated[ScoreInput, Field(gt=0, le=MAX_POINTS)]
+    points: Annotated[Decimal, Field(gt=0, le=MAX_POINTS, decimal_places=2), InCents]
 
     @model_validator(mode="before")
     @classmethod

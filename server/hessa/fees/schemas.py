@@ -13,6 +13,7 @@ from hessa.schemas import (
     MoneyInput,
     Month,
     NoNullCharacter,
+    PositiveMoneyInput,
     QueryModel,
     RequestModel,
     ResponseModel,
@@ -47,7 +48,7 @@ class ChargePage(Page[ChargeResponse]):
 class PaymentRequest(RequestModel):
     student_id: UUID
     period: Month
-    amount: Annotated[MoneyInput, Field(gt=0)]
+    amount: PositiveMoneyInput
     method: PaymentMethod
     paid_at: InstantInput | None = Field(None, description="Default: the time of the request")
     receipt_no: ReceiptNumber | None = Field(None, description="Default: the next free number")

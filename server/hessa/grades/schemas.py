@@ -1,6 +1,6 @@
 import datetime
 from decimal import Decimal
-from typing import Annotated, Literal
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator
@@ -12,6 +12,7 @@ from hessa.schemas import (
     DateInput,
     Month,
     OptionalLongText,
+    PositiveScoreInput,
     RequestModel,
     ResponseModel,
     ScoreInput,
@@ -26,7 +27,7 @@ class GradeRequest(RequestModel):
     kind: GradeKind
     title: ShortText
     date: DateInput
-    max_score: Annotated[ScoreInput, Field(gt=0)]
+    max_score: PositiveScoreInput
     score: ScoreInput
     note: OptionalLongText = None
 
