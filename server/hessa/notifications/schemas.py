@@ -29,7 +29,7 @@ class NotificationTarget(ResponseModel):
 class NotificationResponse(NotificationTarget):
     title: str
     body: str = Field(description="With the title, it names the child and the subject")
-    detail: str = Field(description="The body without the child and the subject")
+    detail: str = Field(description="The most useful part of the body, short enough for one line")
     attendance_status: Literal["present", "absent", "late"] | None
     is_reinstated: bool = Field(description="The cancelled class is back on")
     read_at: datetime.datetime | None

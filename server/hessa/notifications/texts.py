@@ -74,23 +74,27 @@ def build_class_title(parameters: ClassCancelledParameters) -> str:
     return gettext("%(weekday)s's class is cancelled", weekday=weekday)
 
 
-def build_class_detail(parameters: ClassCancelledParameters) -> str:
+def list_class_details(parameters: ClassCancelledParameters) -> list[str]:
     start = gettext(
         "%(day)s, %(time)s",
         day=format_date(parameters.date, "d MMM"),
         time=format_clock_time(parameters.start_time),
     )
     if parameters.reason and not parameters.is_reinstated:
-        return SEPARATOR.join([start, format_user_text(parameters.reason)])
-    return start
+        return [start, format_user_text(parameters.reason)]
+    return [start]
 
 
-def build_exam_detail(parameters: NewExamParameters, time_zone: str) -> str:
+def build_exam_text(
+    parameters: NewExamParameters, context: list[str], time_zone: str
+) -> NotificationText:
     closes_at = parameters.closes_at.astimezone(ZoneInfo(time_zone))
-    return gettext(
-        "Open until %(day)s, %(time)s",
-        day=format_day(closes_at.date()),
-        time=format_clock_time(closes_at.time()),
+    day, time = format_day(closes_at.date()), format_clock_time(closes_at.time())
+    closing = gettext("Open until %(day)s, %(time)s", day=day, time=time)
+    return NotificationText(
+        title=gettext("New exam: %(title)s", title=format_user_text(parameters.title)),
+        body=SEPARATOR.join([*context, closing]),
+        detail=gettext("Until %(day)s", day=day),
     )
 
 
@@ -101,14 +105,13 @@ def build_text(parameters: NotificationParameters, enrolment: Enrolment) -> Noti
     match parameters:
         case AttendanceParameters():
             title = build_attendance_title(parameters, name)
-            context, detail = [subject], format_day(parameters.date)
+            parts = [subject, format_day(parameters.date)]
         case GradeParameters():
             title = build_grade_title(parameters, name)
-            context, detail = [subject], format_user_text(parameters.title)
+            parts = [subject, format_user_text(parameters.title)]
         case ClassCancelledParameters():
             title = build_class_title(parameters)
-            context, detail = [name, subject], build_class_detail(parameters)
+            parts = [name, subject, *list_class_details(parameters)]
         case NewExamParameters():
-            title = gettext("New exam: %(title)s", title=format_user_text(parameters.title))
-            context, detail = [name, subject], build_exam_detail(parameters, enrolment.time_zone)
-    return NotificationText(title=title, body=SEPARATOR.join([*context, detail]), detail=detail)
+            return build_exam_text(parameters, [name, subject], enrolment.time_zone)
+    return NotificationText(title=title, body=SEPARATOR.join(parts), detail=parts[-1])

@@ -119,7 +119,19 @@ def test_exam_times_are_in_the_time_zone_of_the_teacher(
     announce_exams(app)
 
     [item] = list_notifications(parent_client)
-    assert (item["date"], item["detail"]) == ("2027-01-12", "Open until Tue 12 Jan, 6:00 PM")
+    assert (item["date"], item["detail"]) == ("2027-01-12", "Until Tue 12 Jan")
+    assert item["body"].endswith("Open until Tue 12 Jan, 6:00 PM")
+
+
+@pytest.mark.parametrize(
+    ("reason", "expected_detail"), [("Travelling", "Travelling"), (None, "13 Jan, 5:00 PM")]
+)
+def test_cancellation_detail_is_the_reason_or_else_the_start(
+    teacher_client, student, parent_client, reason, expected_detail
+):
+    cancel_class(teacher_client, create_slot(teacher_client, student), reason=reason)
+
+    assert list_notifications(parent_client)[0]["detail"] == expected_detail
 
 
 def test_arabic_name_is_isolated_in_an_english_sentence(teacher_client, student, parent_client):
