@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { I18nManager, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { getForegroundColor, type ForegroundColor } from '../config/colors';
 import {
@@ -18,25 +18,30 @@ import {
   hasLatinLetters,
   isolateText,
   splitArabicRuns,
+  type TextDirection,
 } from '../utils/bidi';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ForegroundColor;
   weight?: FontWeight;
-  align?: 'start' | 'center';
+  /**
+   * `script` is for a user's text in a column. One line sits at the layout's start edge, like the
+   * text around it. Wrapped lines are aligned as their own script requires.
+   */
+  align?: 'start' | 'center' | 'script';
+  /** Overrides the paragraph's direction, and so the edge that it starts at. */
+  direction?: TextDirection;
   isStruckThrough?: boolean;
 }
 
-/**
- * The paragraph has the layout's direction, which aligns it to the start edge. Text of the other
- * direction is isolated inside that paragraph, so it keeps its own word order.
- */
+/** Text whose direction differs from its paragraph's is isolated, so it keeps its word order. */
 export function AppText({
   variant = 'body',
   color = 'text',
   weight = textVariants[variant].weight,
   align = 'start',
+  direction: directionOverride,
   isStruckThrough = false,
   style,
   children,
@@ -47,6 +52,8 @@ export function AppText({
   const { fontSize, maxScale } = textVariants[variant];
   const text = getPlainText(children);
   const script = getScript(text ?? '') ?? locale.script;
+  const direction =
+    directionOverride ?? (align === 'script' && text ? getTextDirection(text) : locale.direction);
   const lineHeightRatio = lineHeightRatios[hasArabicLetters(text ?? '') ? 'arabic' : locale.script];
 
   return (
@@ -59,16 +66,22 @@ export function AppText({
           fontFamily: getFontFamily(script, weight),
           fontSize,
           lineHeight: Math.round(fontSize * lineHeightRatio),
-          writingDirection: locale.direction,
+          textAlign: align === 'center' ? 'center' : getStartAlignment(direction),
+          writingDirection: direction,
         },
-        align === 'center' && styles.centered,
+        align === 'script' && styles.contentWidth,
         isStruckThrough && styles.struckThrough,
         style,
       ]}
     >
-      {text === null ? children : renderRuns(isolateText(text, locale.direction), script, weight)}
+      {text === null ? children : renderRuns(isolateText(text, direction), script, weight)}
     </Text>
   );
+}
+
+// iOS swaps `left` and `right` in a right-to-left layout. `auto` would ignore that layout.
+function getStartAlignment(direction: TextDirection) {
+  return (direction === 'rtl') === I18nManager.getConstants().isRTL ? 'left' : 'right';
 }
 
 function getPlainText(children: ReactNode): string | null {
@@ -96,6 +109,6 @@ function renderRuns(text: string, script: Script, weight: FontWeight): ReactNode
 }
 
 const styles = StyleSheet.create({
-  centered: { textAlign: 'center' },
+  contentWidth: { maxWidth: '100%', alignSelf: 'flex-start' },
   struckThrough: { textDecorationLine: 'line-through' },
 });

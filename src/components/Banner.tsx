@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { getToneColors, type Tone } from '../config/colors';
 import { radii, sizes, spacing } from '../config/spacing';
@@ -16,6 +17,12 @@ interface BannerProps {
 
 export function Banner({ message, tone = 'warning', icon = 'alert-circle', action }: BannerProps) {
   const { colors } = useTheme();
+
+  // iOS does not announce the `alert` role.
+  useEffect(() => {
+    if (tone === 'danger') AccessibilityInfo.announceForAccessibility(message);
+  }, [tone, message]);
+
   return (
     <View style={[styles.banner, { backgroundColor: getToneColors(colors, tone).background }]}>
       <Icon name={icon} size={18} color={tone} />

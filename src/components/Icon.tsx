@@ -1,11 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
 import { StyleSheet } from 'react-native';
 
 import { getForegroundColor, type ForegroundColor } from '../config/colors';
 import { useLocale } from '../hooks/useLocale';
 import { useTheme } from '../hooks/useTheme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = IoniconsIconName;
 
 const DIRECTIONAL_ICON = /-(back|forward)|^(log-in|log-out|trending|list|open|send)/;
 

@@ -1,8 +1,10 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { lightFormat } from 'date-fns/lightFormat';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../context/ServicesContext';
 import { useFormat } from '../hooks/useFormat';
-import { getZonedDateTime } from '../utils/dates';
+import { toIsoDate } from '../utils/dates';
 import { Banner } from './Banner';
 
 const icons = {
@@ -24,11 +26,10 @@ export function LastUpdatedBanner({ reason, updatedAt, onRetry }: LastUpdatedBan
   const { t } = useTranslation();
   const { clock } = useServices();
   const { formatDate, formatTime, joinDetails } = useFormat();
-  const updated = getZonedDateTime(updatedAt);
-  const isUpdatedToday = updated.date === getZonedDateTime(clock.getWallTime()).date;
-  const time = isUpdatedToday
-    ? formatTime(updated.time)
-    : t('common.dateTime', { date: formatDate(updated.date), time: formatTime(updated.time) });
+  const timeOfDay = formatTime(lightFormat(updatedAt, 'HH:mm'));
+  const time = isSameDay(updatedAt, clock.getWallTime())
+    ? timeOfDay
+    : t('common.dateTime', { date: formatDate(toIsoDate(new Date(updatedAt))), time: timeOfDay });
 
   return (
     <Banner

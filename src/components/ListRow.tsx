@@ -16,7 +16,6 @@ interface ListRowProps extends PropsWithChildren {
   onPress?: () => void;
   hasChevron?: boolean;
   titleWeight?: FontWeight;
-  titleLineCount?: number;
   isStruckThrough?: boolean;
   /** True when `trailing` or a child is a control, which VoiceOver must reach separately. */
   hasControl?: boolean;
@@ -33,7 +32,6 @@ export function ListRow({
   onPress,
   hasChevron = false,
   titleWeight = 'medium',
-  titleLineCount,
   isStruckThrough = false,
   hasControl = false,
   accessibilityLabel,
@@ -56,15 +54,15 @@ export function ListRow({
       {leading}
       <View style={styles.text}>
         <AppText
+          align="script"
           weight={titleWeight}
           color={isStruckThrough ? 'textSecondary' : 'text'}
           isStruckThrough={isStruckThrough}
-          numberOfLines={titleLineCount}
         >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" align="script">
             {subtitle}
           </AppText>
         ) : null}

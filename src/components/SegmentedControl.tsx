@@ -33,7 +33,9 @@ export function SegmentedControl<Value extends string>({
 
   return (
     <View
-      role="tablist"
+      // iOS has no trait for a tab: VoiceOver names the subviews of a `tabbar` view as tabs.
+      accessibilityRole="tabbar"
+      collapsable={false}
       style={[styles.track, isLargeText && styles.wrapped, { backgroundColor: colors.fill }]}
     >
       {options.map((option) => {

@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,6 @@ interface SheetProps extends PropsWithChildren {
 }
 
 export function Sheet({ isOpen, onClose, title, headerAction, children }: SheetProps) {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
@@ -49,9 +49,11 @@ export function Sheet({ isOpen, onClose, title, headerAction, children }: SheetP
       topInset={insets.top + spacing.sm}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
-      backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
-      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.textSecondary }]}
+      // VoiceOver reads the default background and handle as controls with English labels.
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
@@ -80,6 +82,25 @@ export function Sheet({ isOpen, onClose, title, headerAction, children }: SheetP
   );
 }
 
+/** `aria-modal` hides only a view's siblings from VoiceOver, and the screen is this one's sibling. */
+function ModalContainer({ children }: PropsWithChildren) {
+  return (
+    <View aria-modal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  const { colors } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.background }]} />;
+}
+
+function Handle() {
+  const { colors } = useTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.textSecondary }]} />;
+}
+
 function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -96,8 +117,16 @@ function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radii.sheet },
-  handle: { width: 40, height: 5, opacity: 0.4 },
+  container: { pointerEvents: 'box-none' },
+  background: { borderTopStartRadius: radii.sheet, borderTopEndRadius: radii.sheet },
+  handle: {
+    width: 40,
+    height: 5,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: radii.pill,
+    opacity: 0.4,
+  },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   header: { minHeight: 36, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },

@@ -34,8 +34,8 @@ export function getWeekStart(date: string): string {
   return toIsoDate(startOfWeek(parseISO(date), { weekStartsOn: WEEK_STARTS_ON }));
 }
 
-/** The `YYYY-MM-DD` date and `HH:mm` time of `instant` in `timeZone`, or in the device's zone. */
-export function getZonedDateTime(instant: Instant, timeZone?: string) {
+/** The `YYYY-MM-DD` date and `HH:mm` time of `instant` in `timeZone`. */
+export function getZonedDateTime(instant: Instant, timeZone: string) {
   // Hermes implements only part of Intl.DateTimeFormat, so this relies on `format` alone.
   const text = getZonedFormat(timeZone).format(new Date(instant));
   const [month, day, year, hour, minute] = text.split(/\D+/);
@@ -43,10 +43,9 @@ export function getZonedDateTime(instant: Instant, timeZone?: string) {
 }
 
 // Constructing a format costs far more than using one, and lists format an instant per row.
-function getZonedFormat(timeZone?: string): Intl.DateTimeFormat {
-  const key = timeZone ?? 'device';
+function getZonedFormat(timeZone: string): Intl.DateTimeFormat {
   const zonedFormat =
-    zonedFormats.get(key) ??
+    zonedFormats.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
@@ -56,6 +55,6 @@ function getZonedFormat(timeZone?: string): Intl.DateTimeFormat {
       minute: '2-digit',
       hourCycle: 'h23',
     });
-  zonedFormats.set(key, zonedFormat);
+  zonedFormats.set(timeZone, zonedFormat);
   return zonedFormat;
 }

@@ -17,6 +17,8 @@ const QR_WIDTH_RATIO = 0.67;
 const QR_HEIGHT_RATIO = 0.33;
 // A longer name, such as a four-part one, would push the code down at the title size.
 const MAX_TITLE_LENGTH = 18;
+// The 12 characters of the code stay on one line.
+const CODE_MAX_FONT_SCALE = 1.4;
 
 interface StudentCardProps {
   student: LinkedStudent;
@@ -37,7 +39,7 @@ export function StudentCard({ student, attendanceCode }: StudentCardProps) {
         <HeroBackground style={styles.header}>
           <Avatar name={student.fullName} source={photoUri} size={72} />
           <View accessible style={styles.identity}>
-            <AppText variant={isLongName ? 'heading' : 'title'} color="onHero">
+            <AppText variant={isLongName ? 'heading' : 'title'} color="onHero" align="script">
               {student.fullName}
             </AppText>
             <AppText variant="caption" color="onHeroSecondary">
@@ -58,8 +60,7 @@ export function StudentCard({ student, attendanceCode }: StudentCardProps) {
             variant="heading"
             align="center"
             aria-label={[...attendanceCode].join(' ')}
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            maxFontSizeMultiplier={CODE_MAX_FONT_SCALE}
             style={styles.code}
           >
             {attendanceCode}

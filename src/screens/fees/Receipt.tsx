@@ -40,6 +40,7 @@ export function Receipt({ payment, student }: ReceiptProps) {
         <PaymentStatus isVoid={payment.isVoid} />
         <MoneyText
           variant="display"
+          align="center"
           amount={payment.amount}
           currency={teacher.currency}
           isStruckThrough={payment.isVoid}
@@ -52,7 +53,7 @@ export function Receipt({ payment, student }: ReceiptProps) {
             <AppText variant="caption" color="textSecondary">
               {label}
             </AppText>
-            <AppText weight="medium" style={styles.value}>
+            <AppText weight="medium" align="script">
               {value}
             </AppText>
           </View>
@@ -110,6 +111,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.lg,
   },
-  value: { maxWidth: '100%' },
   footer: { padding: spacing.xl },
 });

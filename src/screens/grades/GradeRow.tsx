@@ -38,7 +38,7 @@ export function GradeRow({ grade, showsKind = false }: GradeRowProps) {
     >
       {grade.note ? (
         <View style={[styles.note, { borderStartColor: colors.border }]}>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" align="script">
             {grade.note}
           </AppText>
         </View>

@@ -24,7 +24,7 @@ export function OverallEvaluation({ grade }: { grade: Grade }) {
           <AppText variant="caption" color="onHeroSecondary">
             {formatDate(grade.date, 'dayMonthYear')}
           </AppText>
-          <AppText variant="heading" color="onHero">
+          <AppText variant="heading" color="onHero" align="script">
             {grade.title}
           </AppText>
         </View>
@@ -61,7 +61,7 @@ function TeacherComment({ comment }: { comment: string }) {
           </AppText>
         </View>
       </View>
-      <AppText>{comment}</AppText>
+      <AppText align="script">{comment}</AppText>
     </Card>
   );
 }

@@ -52,7 +52,7 @@ export function ShareReportSheet({ report, isOpen, onClose }: ShareReportSheetPr
           <AppText variant="caption" color="onHeroSecondary">
             {joinDetails([t('report.title'), month])}
           </AppText>
-          <AppText variant="title" color="onHero">
+          <AppText variant="title" color="onHero" align="script">
             {student.fullName}
           </AppText>
           <AppText variant="caption" color="onHeroSecondary">

@@ -66,6 +66,13 @@ it('shows a dash instead of 0% for a month without classes', async () => {
 
   await renderWithProviders(<AttendanceScreen />);
 
+  expect(await screen.findByText('—')).toBeOnTheScreen();
+});
+
+it('says when a month has no classes', async () => {
+  fakeApi.on(ROUTE, createMonthlyAttendance());
+
+  await renderWithProviders(<AttendanceScreen />);
+
   expect(await screen.findByText('No classes recorded this month.')).toBeOnTheScreen();
-  expect(screen.getByText('—')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ScheduleScreen } from '../../../screens/schedule/ScheduleScreen';
 import type { WeekSchedule } from '../../../screens/schedule/types';
+import { pressButton } from '../../support/appActions';
 import { createClass } from '../../support/factories';
 import { createErrorResponse, fakeApi } from '../../support/fakeApi';
 import {
@@ -23,10 +24,6 @@ async function renderSchedule(schedule: Partial<WeekSchedule>, options?: RenderO
     createWeekSchedule({ ...schedule, weekStart: query.weekStart }),
   );
   return renderWithProviders(<ScheduleScreen />, options);
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('the week', () => {
