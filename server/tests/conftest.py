@@ -10,13 +10,13 @@ from redis import Redis
 from sqlalchemy import event, text
 from sqlalchemy.engine.interfaces import ExecuteStyle
 
-from dev.databases import create_database
 from hessa.app import create_app
 from hessa.config import Settings
 from hessa.database import Base, db
 from tests.clients import create_teacher_client, log_in_parent, log_in_student
 from tests.factories import create_student
 from tests.fakes import RecordingPushSender
+from tests.services import require_separate_data, reset_services
 
 # Monday, 12:00 in Cairo.
 START_TIME = datetime(2027, 1, 11, 10, 0, tzinfo=UTC)
@@ -43,7 +43,8 @@ def sent_emails():
 
 @pytest.fixture(scope="session")
 def app(settings, push_sender, sent_emails):
-    create_database(settings.database_url, reset=True)
+    require_separate_data(settings)
+    reset_services(settings)
     app = create_app(settings, push_sender=push_sender, send_email=sent_emails.append)
     with app.app_context():
         upgrade()
