@@ -9,15 +9,10 @@ from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 
 from tests.clients import log_in_parent
-from tests.exams.factories import (
-    announce_exams,
-    create_exam,
-    format_time,
-    list_notifications,
-    put_exam,
-)
+from tests.exams.factories import create_exam, format_time, put_exam
 from tests.factories import create_group, create_student
 from tests.locks import wait_until_blocked
+from tests.notifications.factories import announce_exams, list_notifications
 from tests.roster.factories import build_csv, post_roster
 
 either_row = pytest.mark.parametrize("locked_index", [0, 1])

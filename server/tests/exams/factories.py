@@ -137,16 +137,8 @@ def list_grade_scores(client, student):
     return [grade["score"] for grade in list_grades(client, student)]
 
 
-def list_notifications(client):
-    return list_items(client, "/notifications")
-
-
 def expire_attempts(app):
     run_job(app, "exams.expire_attempts")
-
-
-def announce_exams(app):
-    run_job(app, "exams.announce_opened_exams")
 
 
 def send_marking_emails(app):

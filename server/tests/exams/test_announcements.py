@@ -1,16 +1,10 @@
 from datetime import timedelta
 
 from tests.clients import log_in_student, require_success
-from tests.exams.factories import (
-    announce_exams,
-    build_questions_with_key,
-    create_exam,
-    format_time,
-    list_notifications,
-    update_exam,
-)
+from tests.exams.factories import build_questions_with_key, create_exam, format_time, update_exam
 from tests.factories import create_student
 from tests.fakes import record_events
+from tests.notifications.factories import announce_exams, list_notifications
 
 
 def list_announced_ids(client):

@@ -16,13 +16,13 @@ from tests.exams.factories import (
     list_attempts,
     list_grade_scores,
     list_grades,
-    list_notifications,
     mark_text,
     put_scores,
     save_answers,
     start_attempt,
     submit_attempt,
 )
+from tests.notifications.factories import list_notifications
 
 
 @pytest.fixture

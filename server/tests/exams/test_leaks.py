@@ -10,7 +10,6 @@ from tests.exams.factories import (
     CORRECT_CHOICES,
     QUESTIONS,
     UNTIL_KEY_RELEASE,
-    announce_exams,
     create_exam,
     format_time,
     get_attempt,
@@ -21,6 +20,7 @@ from tests.exams.factories import (
     submit_attempt,
 )
 from tests.fakes import record_events
+from tests.notifications.factories import announce_exams
 
 QUESTION_TEXTS = [
     text for question in QUESTIONS for text in (question["prompt"], *question.get("options", []))

@@ -16,13 +16,11 @@ from tests.exams.factories import (
     TEXT_QUESTION,
     UNTIL_GRACE_END,
     UNTIL_KEY_RELEASE,
-    announce_exams,
     build_questions_with_key,
     expire_attempts,
     get_attempt,
     list_grade_scores,
     list_grades,
-    list_notifications,
     post_start,
     put_answers,
     put_exam,
@@ -35,6 +33,7 @@ from tests.exams.factories import (
 )
 from tests.fakes import record_events
 from tests.locks import count_blocked_connections
+from tests.notifications.factories import announce_exams, list_notifications
 
 TIMEOUT_SECONDS = 20
 

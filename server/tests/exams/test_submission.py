@@ -16,13 +16,13 @@ from tests.exams.factories import (
     list_attempts,
     list_grade_scores,
     list_grades,
-    list_notifications,
     post_submission,
     save_answers,
     start_attempt,
     submit_attempt,
 )
 from tests.fakes import record_events
+from tests.notifications.factories import list_notifications
 
 
 @pytest.mark.parametrize(
