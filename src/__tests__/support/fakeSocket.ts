@@ -5,7 +5,7 @@ import type { Schemas } from '../../api/types';
 const JOINED: Schemas['JoinResponse'] = { studentIds: [], inactiveIds: [], errorCode: null };
 
 /** The part of a Socket.IO client that the app uses, with controls that act as the server. */
-export class FakeSocket extends EventEmitter {
+class FakeSocket extends EventEmitter {
   connected = false;
   /** True while Socket.IO is connected, or retries by itself. */
   active = true;
@@ -52,9 +52,9 @@ export class FakeSocket extends EventEmitter {
   }
 }
 
-export const sockets: FakeSocket[] = [];
+const sockets: FakeSocket[] = [];
 
-/** With `jest.mock('socket.io-client', …)`, this module replaces the library. */
+/** setup.ts replaces `socket.io-client` with this module. */
 export function io(url: string, options: object): FakeSocket {
   const socket = new FakeSocket(url, options);
   sockets.push(socket);

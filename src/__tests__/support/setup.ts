@@ -1,4 +1,6 @@
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { i18n } from '../../i18n';
@@ -13,16 +15,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('socket.io-client', () => {
-  const actual = jest.requireActual('socket.io-client');
-  return {
-    io(url: string, options: object) {
-      const socket = actual.io(url, { ...options, autoConnect: false });
-      socket.connect = () => socket;
-      return socket;
-    },
-  };
-});
+jest.mock('socket.io-client', () => jest.requireActual('./fakeSocket'));
 
 setUpTests();
 // The cache is written to storage at most once a second, and some tests wait for that write.
@@ -33,3 +26,6 @@ beforeEach(async () => {
   globalThis.fetch = fakeApi.fetch;
   await i18n.changeLanguage('en');
 });
+
+// The library's own cleanup waits before it unmounts, so the app's timers would fire outside `act`.
+afterEach(cleanupAsync);

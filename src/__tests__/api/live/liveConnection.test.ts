@@ -1,8 +1,6 @@
 import { openLiveConnection, type RecordEventHandlers } from '../../../api/live/liveConnection';
 import { getSocket } from '../../support/fakeSocket';
 
-jest.mock('socket.io-client', () => jest.requireActual('../../support/fakeSocket'));
-
 const handlers: RecordEventHandlers = {
   'attendance.recorded': jest.fn(),
   'grade.posted': jest.fn(),
