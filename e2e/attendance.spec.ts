@@ -2,6 +2,7 @@ import { expect, test } from './support/fixtures';
 import { openTab, signInAsParent } from './support/signIn';
 import { addLastMonthAttendance, createRecordWriter } from './support/studentRecords';
 
+// Last month, because early in a month 12 classes cannot have been held yet.
 test.beforeEach(async ({ page, teacher }) => {
   const student = await teacher.createStudent();
   await addLastMonthAttendance(createRecordWriter(teacher, student.id));
@@ -9,11 +10,15 @@ test.beforeEach(async ({ page, teacher }) => {
   await openTab(page, 'Attendance');
 });
 
-test('a month with 8 present, 1 late and 3 absent shows 75%', async ({ page }) => {
-  await page.getByRole('button', { name: 'Previous month' }).click();
+test(
+  'check 4: a month with 8 present, 1 late and 3 absent shows 75%',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    await page.getByRole('button', { name: 'Previous month' }).click();
 
-  await expect(page.getByLabel('Attendance 75%')).toHaveText('75%');
-});
+    await expect(page.getByLabel('Attendance 75%')).toHaveText('75%');
+  },
+);
 
 test('a day in the month picker opens its month', async ({ page }) => {
   await page.getByRole('button', { name: /^\w+ \d{4}$/ }).click();

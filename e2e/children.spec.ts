@@ -1,39 +1,54 @@
 import { expect, test } from './support/fixtures';
-import { logins } from './support/logins';
 import { addChild, openChildSwitcher, signInAsParent } from './support/signIn';
-import { generatePhone } from './support/teacher';
+import { createRecordWriter } from './support/studentRecords';
+import { generatePhone, type TestTeacher } from './support/teacher';
 
-const { omarMaths, lailaQuran, youssefArabic } = logins.students;
+async function createSiblings(teacher: TestTeacher) {
+  const parentPhone = generatePhone();
+  const omar = await teacher.createStudent({ fullName: 'Omar Hassan', parentPhone });
+  const laila = await teacher.createStudent({ fullName: 'Laila Hassan', parentPhone });
+  return { omar, laila };
+}
 
-test('check 3: a second child is listed, and Home follows the switcher', async ({ page }) => {
-  await signInAsParent(page, omarMaths);
-  const home = page.getByTestId('home-screen');
+test(
+  'check 3: a second child is listed, and Home follows the switcher',
+  { tag: '@acceptance' },
+  async ({ page, teacher }) => {
+    const { omar, laila } = await createSiblings(teacher);
+    await createRecordWriter(teacher, omar.id).postGrade('Algebra quiz');
+    await createRecordWriter(teacher, laila.id).postGrade('Geometry quiz');
+    await signInAsParent(page, omar);
+    const home = page.getByTestId('home-screen');
+    const latestGrade = home.getByRole('button', { name: /Latest grade/ });
 
-  await addChild(page, lailaQuran.code);
-  await expect(home.getByRole('heading', { name: lailaQuran.fullName })).toBeVisible();
-  await expect(home.getByRole('button', { name: /Remaining/ })).toContainText('150.00');
-  const sheet = await openChildSwitcher(page);
-  await expect(sheet.getByTestId('child-option')).toHaveText([/Omar Hassan/, /Laila Hassan/]);
-  await sheet.getByRole('button', { name: omarMaths.fullName }).click();
+    await addChild(page, laila.code);
+    await expect(home.getByRole('heading', { name: laila.fullName })).toBeVisible();
+    await expect(latestGrade).toContainText('Geometry quiz');
+    const sheet = await openChildSwitcher(page);
+    await expect(sheet.getByTestId('child-option')).toHaveText([/Omar Hassan/, /Laila Hassan/]);
+    await sheet.getByRole('button', { name: omar.fullName }).click();
 
-  await expect(home.getByRole('heading', { name: omarMaths.fullName })).toBeVisible();
-  await expect(home.getByRole('button', { name: /Remaining/ })).toContainText('200.00');
-});
+    await expect(home.getByRole('heading', { name: omar.fullName })).toBeVisible();
+    await expect(latestGrade).toContainText('Algebra quiz');
+  },
+);
 
 test("the code of another family's child is refused", async ({ page, teacher }) => {
+  const otherChild = await teacher.createStudent();
   await signInAsParent(page, await teacher.createStudent());
   const sheet = await openChildSwitcher(page);
 
   await sheet.getByRole('button', { name: 'Add child' }).click();
-  await sheet.getByLabel('Student code').fill(youssefArabic.code);
+  await sheet.getByLabel('Student code').fill(otherChild.code);
   await sheet.getByRole('button', { name: 'Add', exact: true }).click();
 
   await expect(sheet.getByText('Code or phone not recognised')).toBeVisible();
 });
 
-test('a removed child leaves the switcher', async ({ page }) => {
-  await signInAsParent(page, omarMaths);
-  await addChild(page, lailaQuran.code);
+test('a removed child leaves the switcher', async ({ page, teacher }) => {
+  const { omar, laila } = await createSiblings(teacher);
+  await signInAsParent(page, omar);
+  await addChild(page, laila.code);
   const sheet = await openChildSwitcher(page);
 
   await sheet.getByRole('button', { name: 'Edit' }).click();
@@ -48,11 +63,7 @@ test("a child leaves the old phone when the teacher changes the parent's phone",
   page,
   teacher,
 }) => {
-  const omar = await teacher.createStudent();
-  const laila = await teacher.createStudent({
-    fullName: 'Laila Hassan',
-    parentPhone: omar.parentPhone,
-  });
+  const { omar, laila } = await createSiblings(teacher);
   await signInAsParent(page, omar);
   await addChild(page, laila.code);
 

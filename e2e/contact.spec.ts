@@ -17,11 +17,15 @@ test("WhatsApp opens the teacher's chat", async ({ page }) => {
   expect(await waitForOpenedUrl(page)).toBe('whatsapp://send?phone=201225550199');
 });
 
-test('the app offers to call when WhatsApp is not installed', async ({ page }) => {
-  await setDeviceConditions(page, { isWhatsAppInstalled: false });
+test(
+  'check 11: the app offers to call when WhatsApp is not installed',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    await setDeviceConditions(page, { isWhatsAppInstalled: false });
 
-  await page.getByRole('button', { name: 'WhatsApp' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Call instead' }).click();
+    await page.getByRole('button', { name: 'WhatsApp' }).click();
+    await page.getByRole('alertdialog').getByRole('button', { name: 'Call instead' }).click();
 
-  expect(await waitForOpenedUrl(page)).toBe(`tel:${TEACHER_PHONE}`);
-});
+    expect(await waitForOpenedUrl(page)).toBe(`tel:${TEACHER_PHONE}`);
+  },
+);

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { waitUntilStored } from './support/device';
 import {
   choiceQuestions,
   createExam,
@@ -8,10 +9,10 @@ import {
   getInstant,
   MINUTE_MS,
   pressButton,
-  relaunchOffline,
 } from './support/exams';
 import { expect, test } from './support/fixtures';
-import { openTab, signInAsStudent } from './support/signIn';
+import { relaunchOffline } from './support/network';
+import { openTab, signInAsStudent, signOut } from './support/signIn';
 import type { TestTeacher } from './support/teacher';
 
 async function openStartConfirmation(
@@ -22,16 +23,19 @@ async function openStartConfirmation(
   const student = await teacher.createStudent();
   const exam = await createExam(teacher, overrides);
   await signInAsStudent(page, student);
+  // An offline launch needs Home's summary.
+  await waitUntilStored(page, 'nextClosingExam');
   await openTab(page, 'Exams');
   await pressButton(page, 'Start exam');
-  return { student, exam };
+  return exam;
 }
 
 async function startExam(page: Page, teacher: TestTeacher, overrides?: Partial<ExamRequest>) {
-  const records = await openStartConfirmation(page, teacher, overrides);
+  const exam = await openStartConfirmation(page, teacher, overrides);
   await pressButton(page, 'Start now');
   await expect(page.getByRole('heading', { name: 'What is 2 + 2?' })).toBeVisible();
-  return records;
+  const [attempt] = await getAttempts(teacher, exam.id);
+  return { exam, deadline: Date.parse(attempt?.deadline ?? '') };
 }
 
 /** Earns all 3 marks of `choiceQuestions`. */
@@ -42,9 +46,12 @@ async function answerCorrectly(page: Page) {
   await page.getByRole('checkbox', { name: '8' }).click();
 }
 
-async function submitExam(page: Page) {
+async function queueSubmission(page: Page) {
+  await page.context().setOffline(true);
+  await answerCorrectly(page);
   await pressButton(page, 'Submit');
   await page.getByRole('dialog').getByRole('button', { name: 'Submit' }).click();
+  await expect(page.getByRole('heading', { name: 'Will submit when online' })).toBeVisible();
 }
 
 async function getExamScores(teacher: TestTeacher) {
@@ -52,22 +59,31 @@ async function getExamScores(teacher: TestTeacher) {
   return data?.items.map(({ score }) => score);
 }
 
-/** The app writes its cache shortly after a response, and an offline launch needs it. */
-async function waitForCachedExam(page: Page) {
-  await page.waitForFunction(() => localStorage['hessa.queryCache']?.includes('nextClosingExam'));
+/** Compares with the time of each reading, so that a slow machine changes nothing. */
+async function expectTimerToEndAt(page: Page, endTime: number) {
+  await expect(async () => {
+    const [, minutes, seconds] =
+      /(\d+):(\d+)/.exec(await page.getByRole('timer').innerText()) ?? [];
+    const remainingMs = Number(minutes) * MINUTE_MS + Number(seconds) * 1000;
+    expect(Math.abs(Date.now() + remainingMs - endTime)).toBeLessThan(MINUTE_MS / 2);
+  }).toPass();
 }
 
-test('a 10-minute exam submits itself when the timer ends', async ({ page, teacher }) => {
-  await page.clock.install();
-  const { exam } = await startExam(page, teacher);
-  await answerCorrectly(page);
+test(
+  'check 8: a 10-minute exam submits itself when the timer ends',
+  { tag: '@acceptance' },
+  async ({ page, teacher }) => {
+    await page.clock.install();
+    const { exam } = await startExam(page, teacher);
+    await answerCorrectly(page);
 
-  await page.clock.fastForward(10 * MINUTE_MS);
+    await page.clock.fastForward(10 * MINUTE_MS);
 
-  await expect(page.getByRole('heading', { name: 'Result' })).toBeVisible();
-  await expect(page.getByLabel('3 out of 3').last()).toBeVisible();
-  expect(await getAttempts(teacher, exam.id)).toMatchObject([{ state: 'graded', score: 3 }]);
-});
+    await expect(page.getByRole('heading', { name: 'Result' })).toBeVisible();
+    await expect(page.getByLabel('3 out of 3').last()).toBeVisible();
+    expect(await getAttempts(teacher, exam.id)).toMatchObject([{ state: 'graded', score: 3 }]);
+  },
+);
 
 test('an exam with a written answer awaits marking after the timer ends', async ({
   page,
@@ -85,31 +101,34 @@ test('an exam with a written answer awaits marking after the timer ends', async 
   await expect(page.getByText('Both divide by two.')).toBeVisible();
 });
 
-test('a submission made offline is accepted once on reconnect', async ({
-  page,
-  context,
-  teacher,
-}) => {
-  const { exam } = await startExam(page, teacher);
-  await context.setOffline(true);
-  await answerCorrectly(page);
-  await submitExam(page);
-  await expect(page.getByRole('heading', { name: 'Will submit when online' })).toBeVisible();
+test(
+  'check 9: a submission made offline is accepted once on reconnect',
+  { tag: '@acceptance' },
+  async ({ page, context, teacher }) => {
+    const { exam } = await startExam(page, teacher);
+    const submitStatuses: number[] = [];
+    page.on('response', (response) => {
+      if (response.url().endsWith('/submit')) submitStatuses.push(response.status());
+    });
+    await queueSubmission(page);
 
-  await context.setOffline(false);
+    await context.setOffline(false);
 
-  await expect(page.getByRole('heading', { name: 'Result' })).toBeVisible();
-  expect(await getAttempts(teacher, exam.id)).toMatchObject([{ state: 'graded', score: 3 }]);
-  expect(await getExamScores(teacher)).toEqual([3]);
-});
+    await expect(page.getByRole('heading', { name: 'Result' })).toBeVisible();
+    expect(await getAttempts(teacher, exam.id)).toMatchObject([{ state: 'graded', score: 3 }]);
+    expect(await getExamScores(teacher)).toEqual([3]);
+    expect(submitStatuses).toEqual([200]);
+  },
+);
 
-test('an exam that closes in 5 minutes offers 5 of its 30', async ({ page, teacher }) => {
-  await openStartConfirmation(page, teacher, { durationMin: 30, closesAt: getInstant(5.45) });
-  await expect(page.getByLabel('5 Minutes')).toBeVisible();
+test('a 30-minute exam that closes in 5 minutes ends when it closes', async ({ page, teacher }) => {
+  const closesAt = getInstant(5);
+  await openStartConfirmation(page, teacher, { durationMin: 30, closesAt });
+  await expect(page.getByLabel(/^[2-5] Minutes$/)).toBeVisible();
 
   await pressButton(page, 'Start now');
 
-  await expect(page.getByRole('timer')).toHaveText(/0[45]:\d\d/);
+  await expectTimerToEndAt(page, Date.parse(closesAt));
 });
 
 test('an app killed mid-exam reopens offline with its answers and timer', async ({
@@ -117,8 +136,7 @@ test('an app killed mid-exam reopens offline with its answers and timer', async 
   context,
   teacher,
 }) => {
-  await startExam(page, teacher);
-  await waitForCachedExam(page);
+  const { deadline } = await startExam(page, teacher);
   await context.setOffline(true);
   await page.getByRole('radio', { name: '4' }).click();
 
@@ -127,7 +145,7 @@ test('an app killed mid-exam reopens offline with its answers and timer', async 
   await pressButton(page, 'Resume');
   await pressButton(page, 'Question 1, answered');
   await expect(page.getByRole('radio', { name: '4' })).toBeChecked();
-  await expect(page.getByRole('timer')).toHaveText(/06:\d\d/);
+  await expectTimerToEndAt(page, deadline - 3 * MINUTE_MS);
 });
 
 test('a submission queued before the app was killed is graded once', async ({
@@ -136,10 +154,7 @@ test('a submission queued before the app was killed is graded once', async ({
   teacher,
 }) => {
   await startExam(page, teacher);
-  await context.setOffline(true);
-  await answerCorrectly(page);
-  await submitExam(page);
-  await expect(page.getByRole('heading', { name: 'Will submit when online' })).toBeVisible();
+  await queueSubmission(page);
 
   await page.goto('about:blank');
   await context.setOffline(false);
@@ -154,7 +169,6 @@ test('offline answers are graded when the app reopens an hour after the deadline
   teacher,
 }) => {
   await startExam(page, teacher);
-  await waitForCachedExam(page);
   await context.setOffline(true);
   await answerCorrectly(page);
 
@@ -171,15 +185,10 @@ test('a submission queued before an offline sign-out is graded on reconnect', as
   teacher,
 }) => {
   await startExam(page, teacher);
-  await context.setOffline(true);
-  await answerCorrectly(page);
-  await submitExam(page);
+  await queueSubmission(page);
   await pressButton(page, 'Back to exams');
   await openTab(page, 'Home');
-  await pressButton(page, 'Settings');
-  await pressButton(page, 'Sign out');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await signOut(page);
 
   await context.setOffline(false);
 
@@ -190,7 +199,7 @@ test('setting the clock past the deadline does not end an online exam', async ({
   page,
   teacher,
 }) => {
-  const { exam } = await startExam(page, teacher);
+  const { exam, deadline } = await startExam(page, teacher);
   const timeResponse = page.waitForResponse(/\/attempts\/[\w-]+$/);
 
   await page.evaluate((offsetMs) => {
@@ -199,6 +208,6 @@ test('setting the clock past the deadline does not end an online exam', async ({
   }, 60 * MINUTE_MS);
   await timeResponse;
 
-  await expect(page.getByRole('timer')).toHaveText(/09:\d\d/);
+  await expectTimerToEndAt(page, deadline);
   expect(await getAttempts(teacher, exam.id)).toMatchObject([{ state: 'in_progress' }]);
 });

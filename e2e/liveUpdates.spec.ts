@@ -1,11 +1,13 @@
-import type { Page, WebSocketRoute } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { createAnnouncer } from './support/announcements';
 import { getDeviceState, receivePush } from './support/device';
+import { createExam, getInstant } from './support/exams';
 import { expect, test } from './support/fixtures';
+import { interceptSocket, waitForSocket } from './support/network';
 import { registerDevice, waitForPush } from './support/pushes';
 import { createScheduleWriter } from './support/schedule';
 import { addChild, openTab, signInAsParent, signInAsStudent } from './support/signIn';
+import { createRecordWriter } from './support/studentRecords';
 import { createTeacher, type TestTeacher } from './support/teacher';
 
 const NEXT_WEDNESDAY = 11;
@@ -29,47 +31,33 @@ async function expectCancelledClass(page: Page) {
   await expect(row.getByText(CLASS_TIME)).toHaveCSS('text-decoration-line', 'line-through');
 }
 
-/** Routes the app's socket through a proxy that the test can take down. */
-async function interceptSocket(page: Page) {
-  const openRoutes: WebSocketRoute[] = [];
-  let isAvailable = true;
-  await page.routeWebSocket(/socket\.io/, (route) => {
-    if (!isAvailable) return route.close();
-    route.connectToServer();
-    openRoutes.push(route);
-  });
-  return {
-    async setAvailable(value: boolean) {
-      isAvailable = value;
-      if (!value) await Promise.all(openRoutes.splice(0).map((route) => route.close()));
-    },
-  };
-}
+test(
+  'check 7: a cancelled class is struck through live, and a push arrives',
+  { tag: '@acceptance' },
+  async ({ page, teacher }) => {
+    const [{ deviceToken, cancelClass }] = await Promise.all([
+      openScheduleWithClass(page, teacher),
+      waitForSocket(page),
+    ]);
+    // No refetch can succeed, so only the socket's event can change the screen.
+    await page.route('**/schedule?*', (route) => route.abort());
 
-/** Resolves once the server has accepted the socket, and so has joined it to its rooms. */
-async function waitForSocket(page: Page) {
-  const socket = await page.waitForEvent('websocket');
-  await socket.waitForEvent('framereceived', ({ payload }) => String(payload).startsWith('40'));
-}
+    await cancelClass();
 
-test('check 7: a cancelled class is struck through live, and a push arrives', async ({
-  page,
-  teacher,
-}) => {
-  const [{ deviceToken, cancelClass }] = await Promise.all([
-    openScheduleWithClass(page, teacher),
-    waitForSocket(page),
-  ]);
-  // The socket's refetch of the inbox fails, so only the push can raise the badge.
-  await page.route('**/notifications', (route) => route.fulfill({ status: 503 }));
+    await expectCancelledClass(page);
+    const push = await waitForPush(deviceToken, 'class_cancelled');
+    expect(push.body).toMatch(/Omar.*Maths.*Travelling/);
+  },
+);
 
+test('a push raises the badge while the socket is down', async ({ page, teacher }) => {
+  const socket = await interceptSocket(page);
+  await socket.setAvailable(false);
+  const { deviceToken, cancelClass } = await openScheduleWithClass(page, teacher);
   await cancelClass();
 
-  await expectCancelledClass(page);
-  const push = await waitForPush(deviceToken, 'class_cancelled');
-  expect(push.body).toMatch(/Omar.*Maths.*Travelling/);
-  await page.unroute('**/notifications');
-  await receivePush(page, push);
+  await receivePush(page, await waitForPush(deviceToken, 'class_cancelled'));
+
   await expect.poll(async () => (await getDeviceState(page)).badgeCount).toBe(1);
 });
 
@@ -91,7 +79,7 @@ test("Home's figures, Recent list and bell follow an absence", async ({ page, te
   const student = await teacher.createStudent();
   await Promise.all([signInAsParent(page, student), waitForSocket(page)]);
 
-  await createAnnouncer(teacher, student.id).recordAbsence();
+  await createRecordWriter(teacher, student.id).recordAbsence();
 
   await expect(page.getByText('0%', { exact: true })).toBeVisible();
   await expect(page.getByTestId('notification')).toHaveText(/was absent/);
@@ -108,7 +96,7 @@ test('a child added after the socket connected is live too', async ({ page, teac
   await Promise.all([signInAsParent(page, student), waitForSocket(page)]);
   await addChild(page, sibling.code);
 
-  await createAnnouncer(otherTeacher, sibling.id).postGrade('Forces quiz');
+  await createRecordWriter(otherTeacher, sibling.id).postGrade('Forces quiz');
 
   await expect(page.getByText('Forces quiz', { exact: true })).toBeVisible();
 });
@@ -119,7 +107,7 @@ test("an exam appears in a student's open list when it opens", async ({ page, te
   await openTab(page, 'Exams');
   await expect(page.getByText('No exams yet')).toBeVisible();
 
-  await createAnnouncer(teacher, student.id).openExam('Linear functions');
+  await createExam(teacher, { title: 'Linear functions', opensAt: getInstant(0) });
 
   await expect(page.getByText('Linear functions', { exact: true }).last()).toBeVisible();
 });

@@ -1,10 +1,10 @@
-import { getMonth, shiftMonth } from '../src/utils/dates';
-import { createAnnouncer } from './support/announcements';
 import { setDeviceConditions, tapPush } from './support/device';
 import { apiUrl } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { getSentPushes, registerDevice, waitForPush, waitForSuccess } from './support/pushes';
+import { waitForSuccess } from './support/network';
+import { getSentPushes, registerDevice, waitForPush } from './support/pushes';
 import { addChild, signInAsParent, signInAsStudent } from './support/signIn';
+import { createRecordWriter } from './support/studentRecords';
 
 const BELL_WITH_ONE_UNREAD = { name: 'Notifications, 1 unread' };
 
@@ -16,22 +16,22 @@ test('accepting the prompt after sign-in starts pushes', async ({ page, teacher 
   const deviceToken = await registerDevice(page, () =>
     page.getByRole('button', { name: 'Turn on notifications' }).click(),
   );
-  await createAnnouncer(teacher, student.id).recordAbsence();
+  await createRecordWriter(teacher, student.id).recordAbsence();
 
   expect((await waitForPush(deviceToken, 'attendance')).title).toMatch(/Omar.* was absent/);
 });
 
 test('a type that is switched off is not pushed', async ({ page, teacher }) => {
   const student = await teacher.createStudent();
-  const announcer = createAnnouncer(teacher, student.id);
+  const records = createRecordWriter(teacher, student.id);
   await registerDevice(page, () => signInAsParent(page, student));
   await page.getByRole('button', { name: 'Settings' }).click();
 
   const deviceToken = await registerDevice(page, () =>
     page.getByRole('switch', { name: 'Grades' }).click(),
   );
-  await announcer.postGrade();
-  await announcer.recordAbsence();
+  await records.postGrade();
+  await records.recordAbsence();
 
   await waitForPush(deviceToken, 'attendance');
   expect(await getSentPushes(deviceToken)).toHaveLength(1);
@@ -45,8 +45,8 @@ test("a tap on a push opens that child's record in its month", async ({ page, te
   });
   const deviceToken = await registerDevice(page, () => signInAsParent(page, student));
   await addChild(page, sibling.code);
-  const lastMonth = shiftMonth(getMonth(teacher.today), -1);
-  await createAnnouncer(teacher, student.id).recordAbsence(`${lastMonth}-15`);
+  const records = createRecordWriter(teacher, student.id);
+  await records.recordAbsence(`${records.lastMonth}-15`);
 
   await tapPush(page, await waitForPush(deviceToken, 'attendance'));
 
@@ -60,9 +60,10 @@ test('"Read all" made offline reaches the server on reconnect', async ({
   teacher,
 }) => {
   const student = await teacher.createStudent();
-  await createAnnouncer(teacher, student.id).recordAbsence();
+  await createRecordWriter(teacher, student.id).recordAbsence();
   await signInAsParent(page, student);
   await page.getByRole('button', BELL_WITH_ONE_UNREAD).click();
+  await expect(page.getByRole('button', { name: 'Read all' })).toBeVisible();
   await context.setOffline(true);
   await page.getByRole('button', { name: 'Read all' }).click();
 
@@ -80,7 +81,7 @@ test('an absence that the student reads stays unread for the parent', async ({
   teacher,
 }) => {
   const student = await teacher.createStudent();
-  await createAnnouncer(teacher, student.id).recordAbsence();
+  await createRecordWriter(teacher, student.id).recordAbsence();
   const studentPage = await browser.newPage();
   await signInAsStudent(studentPage, student);
 

@@ -6,6 +6,7 @@ import { waitForOpenedUrl } from './support/device';
 import { expect, test } from './support/fixtures';
 import { createScheduleWriter } from './support/schedule';
 import { openTab, signInAsParent, signInAsStudent } from './support/signIn';
+import { CAIRO, createTeacher } from './support/teacher';
 
 const NEXT_SATURDAY = 7;
 const NEXT_FRIDAY = 13;
@@ -25,16 +26,14 @@ async function readFeedEvents(feedUrl: string) {
   return calendar.getAllSubcomponents('vevent').map((component) => {
     const { summary, startDate } = new ICAL.Event(component);
     const startsAt = startDate.toJSDate();
-    const cairoTime = getZonedDateTime(startsAt.getTime(), 'Africa/Cairo');
+    const cairoTime = getZonedDateTime(startsAt.getTime(), CAIRO);
     return { summary, utcHour: startsAt.getUTCHours(), ...cairoTime };
   });
 }
 
 // The feed spans 31 weeks and Cairo's clocks change at least every 27, so this holds on any date.
-test("the feed keeps a class at 16:00 on both sides of Cairo's clock change", async ({
-  page,
-  teacher,
-}) => {
+test("the feed keeps a class at 16:00 on both sides of Cairo's clock change", async ({ page }) => {
+  const teacher = await createTeacher({ timeZone: CAIRO });
   const schedule = createScheduleWriter(teacher);
   await schedule.addWeeklyClass(schedule.getDate(NEXT_FRIDAY), AFTERNOON);
   await signInAsParent(page, await teacher.createStudent());

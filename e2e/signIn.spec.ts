@@ -2,39 +2,46 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { logins } from './support/logins';
+import { NO_TIMEOUT } from './support/network';
 import { signInAsParent, signInAsStudent, submitLogin } from './support/signIn';
-import { generatePhone } from './support/teacher';
 
 const WRONG_CODE = 'ZZ99ZZ99';
 
 async function submitWrongCode(page: Page, parentPhone: string) {
-  const response = page.waitForResponse('**/auth/login');
-  await submitLogin(page, { parentPhone, code: WRONG_CODE });
-  await response;
+  await Promise.all([
+    page.waitForResponse('**/auth/login', NO_TIMEOUT),
+    submitLogin(page, { parentPhone, code: WRONG_CODE }),
+  ]);
 }
 
-test('check 1: a parent signs in and Home shows the child', async ({ page }) => {
-  const student = logins.students.omarMaths;
+test(
+  'check 1: a parent signs in and Home shows the child',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    const student = logins.students.omarMaths;
 
-  await signInAsParent(page, student);
+    await signInAsParent(page, student);
 
-  await expect(page.getByRole('heading', { name: student.fullName })).toBeVisible();
-});
+    await expect(page.getByRole('heading', { name: student.fullName })).toBeVisible();
+  },
+);
 
-test('check 2: a wrong code is refused, and the fifth failure locks the login', async ({
-  page,
-}) => {
-  const parentPhone = generatePhone();
-  await page.goto('/');
+test(
+  'check 2: a wrong code is refused, and the fifth failure locks the login',
+  { tag: '@acceptance' },
+  async ({ page, teacher }) => {
+    const { parentPhone } = await teacher.createStudent();
+    await page.goto('/');
 
-  for (let failureCount = 1; failureCount < 5; failureCount += 1) {
+    for (let failureCount = 1; failureCount < 5; failureCount += 1) {
+      await submitWrongCode(page, parentPhone);
+      await expect(page.getByText('Code or phone not recognised')).toBeVisible();
+    }
     await submitWrongCode(page, parentPhone);
-    await expect(page.getByText('Code or phone not recognised')).toBeVisible();
-  }
-  await submitWrongCode(page, parentPhone);
 
-  await expect(page.getByText('Too many attempts, try again in 15 minutes')).toBeVisible();
-});
+    await expect(page.getByText('Too many attempts, try again in 15 minutes')).toBeVisible();
+  },
+);
 
 test('a parent signs in with a national number and a lower-case code', async ({ page }) => {
   const { parentPhone, code, fullName } = logins.students.lailaQuran;

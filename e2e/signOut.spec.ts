@@ -1,38 +1,30 @@
 import type { Browser, Page } from '@playwright/test';
 
-import { createAnnouncer } from './support/announcements';
-import { getDeviceState, setForeground } from './support/device';
+import { getDeviceState, getStoredText, setForeground, waitUntilStored } from './support/device';
 import { apiUrl } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { getSentPushes, registerDevice, waitForPush, waitForSuccess } from './support/pushes';
-import { signInAsParent, signInAsStudent, submitLogin } from './support/signIn';
+import { waitForSuccess } from './support/network';
+import { getSentPushes, registerDevice, waitForPush } from './support/pushes';
+import { signInAsParent, signInAsStudent, signOut, submitLogin } from './support/signIn';
+import { createRecordWriter } from './support/studentRecords';
 import type { TestStudent, TestTeacher } from './support/teacher';
-
-function getStoredText(page: Page) {
-  return page.evaluate(() => JSON.stringify(localStorage));
-}
 
 /** Signs a parent in, and waits until the device has cached records and has been sent a push. */
 async function signInAndReceivePush(page: Page, teacher: TestTeacher) {
   const student = await teacher.createStudent();
   const deviceToken = await registerDevice(page, () => signInAsParent(page, student));
-  await createAnnouncer(teacher, student.id).postGrade('Algebra quiz');
+  await createRecordWriter(teacher, student.id).postGrade('Algebra quiz');
   await waitForPush(deviceToken, 'grade');
-  await expect.poll(() => getStoredText(page)).toContain('Algebra quiz');
+  await waitUntilStored(page, 'Algebra quiz');
   return { student, deviceToken };
-}
-
-async function signOut(page: Page) {
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
 }
 
 async function expectClearedDevice(page: Page, student: TestStudent) {
   const studentData = new RegExp(`Algebra quiz|${student.fullName}|${student.id}`);
   await expect.poll(() => getStoredText(page)).not.toMatch(studentData);
-  expect(await getDeviceState(page)).toMatchObject({ isPushRegistered: false, badgeCount: 0 });
+  await expect
+    .poll(() => getDeviceState(page))
+    .toMatchObject({ isPushRegistered: false, badgeCount: 0 });
 }
 
 /** Returns once the absence has been pushed. The student's own device is the evidence of that. */
@@ -41,22 +33,26 @@ async function pushAbsence(browser: Browser, teacher: TestTeacher, student: Test
   const deviceToken = await registerDevice(studentPage, () =>
     signInAsStudent(studentPage, student),
   );
-  await createAnnouncer(teacher, student.id).recordAbsence();
+  await createRecordWriter(teacher, student.id).recordAbsence();
   await waitForPush(deviceToken, 'attendance');
   await studentPage.close();
 }
 
-test('check 12: sign-out clears the cache and ends pushes', async ({ page, browser, teacher }) => {
-  const { student, deviceToken } = await signInAndReceivePush(page, teacher);
+test(
+  'check 12: sign-out clears the cache and ends pushes',
+  { tag: '@acceptance' },
+  async ({ page, browser, teacher }) => {
+    const { student, deviceToken } = await signInAndReceivePush(page, teacher);
 
-  await Promise.all([signOut(page), waitForSuccess(page, 'DELETE', '/devices')]);
+    await Promise.all([signOut(page), waitForSuccess(page, 'DELETE', '/devices')]);
 
-  await expectClearedDevice(page, student);
-  await pushAbsence(browser, teacher, student);
-  expect(await getSentPushes(deviceToken)).toMatchObject([{ data: { type: 'grade' } }]);
-});
+    await expectClearedDevice(page, student);
+    await pushAbsence(browser, teacher, student);
+    expect(await getSentPushes(deviceToken)).toMatchObject([{ data: { type: 'grade' } }]);
+  },
+);
 
-test('check 12: an offline sign-out clears the cache at once and ends pushes on reconnect', async ({
+test('an offline sign-out clears the cache at once and ends pushes on reconnect', async ({
   page,
   context,
   browser,
@@ -92,8 +88,8 @@ test("a queued sign-out that arrives after the next user's sign-in leaves only t
     waitForSuccess(page, 'DELETE', '/devices'),
     setForeground(page, false).then(() => setForeground(page, true)),
   ]);
-  await createAnnouncer(teacher, previousStudent.id).postGrade();
-  await createAnnouncer(teacher, nextStudent.id).recordAbsence();
+  await createRecordWriter(teacher, previousStudent.id).postGrade();
+  await createRecordWriter(teacher, nextStudent.id).recordAbsence();
 
   await waitForPush(deviceToken, 'attendance');
   expect(await getSentPushes(deviceToken)).toMatchObject([{ data: { studentId: nextStudent.id } }]);

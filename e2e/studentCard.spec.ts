@@ -2,33 +2,38 @@ import type { Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
-import { getDeviceState } from './support/device';
-import { apiUrl } from './support/environment';
+import { getDeviceState, waitUntilStored } from './support/device';
 import { expect, test } from './support/fixtures';
+import { relaunchOffline } from './support/network';
 import { openTab, signInAsStudent } from './support/signIn';
 import { uploadStudentPhoto } from './support/studentPhoto';
 
 /** Decodes a screenshot of the whole screen, as a scanner at the door would see it. */
 async function scanCard(page: Page) {
   await expect(page.getByRole('img', { name: 'Attendance QR code' })).toBeInViewport({ ratio: 1 });
-  const { data, width, height } = PNG.sync.read(await page.screenshot());
-  return jsQR(new Uint8ClampedArray(data), width, height)?.data ?? '';
+  let scannedText = '';
+  // A scanner also takes frames until one decodes.
+  await expect(async () => {
+    const { data, width, height } = PNG.sync.read(await page.screenshot());
+    scannedText = jsQR(new Uint8ClampedArray(data), width, height)?.data ?? '';
+    expect(scannedText).not.toBe('');
+  }).toPass();
+  return scannedText;
 }
 
-/** The app writes its cache shortly after a response, not with it. */
-async function waitUntilStored(page: Page, text: string) {
-  await page.waitForFunction((value) => Object.values(localStorage).join().includes(value), text);
-}
+test(
+  'check 10: the card shows its QR code offline',
+  { tag: '@acceptance' },
+  async ({ page, context, teacher }) => {
+    const student = await teacher.createStudent();
+    await signInAsStudent(page, student);
+    await context.setOffline(true);
 
-test('the card shows its QR code offline', async ({ page, context, teacher }) => {
-  const student = await teacher.createStudent();
-  await signInAsStudent(page, student);
-  await context.setOffline(true);
+    await openTab(page, 'Card');
 
-  await openTab(page, 'Card');
-
-  expect(await scanCard(page)).toBe(student.attendanceCode);
-});
+    expect(await scanCard(page)).toBe(student.attendanceCode);
+  },
+);
 
 test('a card that was never opened has its photo after an offline launch', async ({
   page,
@@ -39,9 +44,7 @@ test('a card that was never opened has its photo after an offline launch', async
   await signInAsStudent(page, student);
   await waitUntilStored(page, student.attendanceCode);
   await expect.poll(async () => (await getDeviceState(page)).storedPhotoCount).toBe(1);
-  // The page itself must still load, so only the API becomes unreachable.
-  await page.route(`${apiUrl}/**`, (route) => route.abort('internetdisconnected'));
-  await page.reload();
+  await relaunchOffline(page);
 
   await openTab(page, 'Card');
 

@@ -1,4 +1,4 @@
-import type { JSHandle, Page } from '@playwright/test';
+import { expect, type JSHandle, type Page } from '@playwright/test';
 
 import type { DeviceBridge, DeviceConditions, DeviceState } from '../../dev/browser/deviceBridge';
 import type { PushMessage } from '../../src/services/types';
@@ -36,6 +36,15 @@ export async function receivePush(page: Page, message: PushMessage): Promise<voi
 export async function tapPush(page: Page, message: PushMessage): Promise<void> {
   const device = await waitForDevice(page);
   await device.evaluate((bridge, value) => bridge.tapPush(value), message);
+}
+
+export function getStoredText(page: Page): Promise<string> {
+  return page.evaluate(() => Object.entries(localStorage).join());
+}
+
+/** The app writes its cache shortly after a response, not with it. */
+export async function waitUntilStored(page: Page, text: string): Promise<void> {
+  await expect.poll(() => getStoredText(page)).toContain(text);
 }
 
 /** Waits until the app has opened a link, and returns the first one. */

@@ -13,11 +13,26 @@ export const appUrl = `http://127.0.0.1:${appPort}`;
 /** The server's fake push sender appends a line of JSON to this file for each push. */
 export const pushLogPath = path.join(tmpdir(), `hessa-pushes-${apiPort}.jsonl`);
 
-/** Each run resets this database and this Redis database. */
+/** Returns `TEST_<variableName>`. Each run erases that database, so it must not be the dev one. */
+function getTestUrl(variableName: string, defaultUrl: string, defaultDevUrl: string): string {
+  const testUrl = process.env[`TEST_${variableName}`] ?? defaultUrl;
+  const devUrls = [defaultDevUrl, process.env[variableName] ?? defaultDevUrl];
+  if (devUrls.map(getDatabaseName).includes(getDatabaseName(testUrl))) {
+    console.error(`TEST_${variableName} names the dev database. Tests erase it, so name another.`);
+    process.exit(1);
+  }
+  return testUrl;
+}
+
+/** A Redis URL without a path selects database 0. */
+function getDatabaseName(url: string): string {
+  return new URL(url).pathname.slice(1) || '0';
+}
+
 export const serverEnvironment = {
   PUSH_LOG_PATH: pushLogPath,
-  DATABASE_URL: process.env.TEST_DATABASE_URL ?? 'postgresql:///hessa_e2e',
-  REDIS_URL: process.env.TEST_REDIS_URL ?? 'redis://127.0.0.1:6379/2',
+  DATABASE_URL: getTestUrl('DATABASE_URL', 'postgresql:///hessa_e2e', 'postgresql:///hessa_dev'),
+  REDIS_URL: getTestUrl('REDIS_URL', 'redis://127.0.0.1:6379/2', 'redis://127.0.0.1:6379/0'),
 };
 
 export const captureDirectory =

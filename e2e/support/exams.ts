@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import createClient from 'openapi-fetch';
 
-import type { components } from '../../src/generated/api';
+import { getData } from '../../dev/teacherClient';
+import type { Schemas } from '../../src/api/types';
+import type { paths } from '../../src/generated/api';
 import { apiUrl } from './environment';
 import type { TestTeacher } from './teacher';
 
 export const MINUTE_MS = 60_000;
 
-export type ExamRequest = components['schemas']['ExamRequest'];
-export type TestExam = components['schemas']['TeacherExamResponse'];
+export type ExamRequest = Schemas['ExamRequest'];
+export type TestExam = Schemas['TeacherExamResponse'];
 
 export const choiceQuestions: ExamRequest['questions'] = [
   { type: 'single', prompt: 'What is 2 + 2?', points: 1, options: ['3', '4'], correctOptions: [1] },
@@ -32,46 +35,47 @@ export function getInstant(minutesFromNow: number): string {
 }
 
 /** By default, an open 10-minute exam with `choiceQuestions`. */
-export async function createExam(teacher: TestTeacher, overrides: Partial<ExamRequest> = {}) {
-  const { data } = await teacher.api.PUT('/teacher/exams/{examId}', {
-    params: { path: { examId: randomUUID() } },
-    body: {
-      groupId: teacher.groupId,
-      title: 'Arithmetic',
-      opensAt: getInstant(-60),
-      closesAt: getInstant(240),
-      durationMin: 10,
-      questions: choiceQuestions,
-      ...overrides,
-    },
-  });
-  if (!data) throw new Error('PUT /teacher/exams returned no body.');
-  return data;
+export function createExam(teacher: TestTeacher, overrides: Partial<ExamRequest> = {}) {
+  return getData(
+    teacher.api.PUT('/teacher/exams/{examId}', {
+      params: { path: { examId: randomUUID() } },
+      body: {
+        groupId: teacher.groupId,
+        title: 'Arithmetic',
+        opensAt: getInstant(-60),
+        closesAt: getInstant(240),
+        durationMin: 10,
+        questions: choiceQuestions,
+        ...overrides,
+      },
+    }),
+  );
 }
 
-export async function getAttempts(teacher: TestTeacher, examId: string) {
-  const { data } = await teacher.api.GET('/teacher/exams/{examId}/attempts', {
-    params: { path: { examId } },
-  });
-  return data?.items ?? [];
+export async function getAttempts({ api }: TestTeacher, examId: string) {
+  const params = { path: { examId } };
+  return (await getData(api.GET('/teacher/exams/{examId}/attempts', { params }))).items;
 }
 
-/**
- * Ends the app's process and launches it again without a connection. `setOffline` would also stop
- * the page from loading, so only the API is cut off. Resolves to a function that reconnects.
- */
-export async function relaunchOffline(page: Page, { minutesClosed }: { minutesClosed: number }) {
-  const isApiUrl = (url: URL) => url.origin === apiUrl;
-  await page.route(isApiUrl, (route) => route.abort('internetdisconnected'));
-  await page.goto('about:blank');
-  await page.clock.install({ time: getInstant(minutesClosed) });
-  await page.context().setOffline(false);
-  await page.goto('/');
-  await expect(page.getByTestId('home-screen')).toBeVisible();
-  await page.context().setOffline(true);
-
-  return async () => {
-    await page.unroute(isApiUrl);
-    await page.context().setOffline(false);
-  };
+/** Starts `exam` as the student would on another phone, and submits `answers` if they are given. */
+export async function takeExam(code: string, exam: TestExam, answers?: string[][]) {
+  const api = createClient<paths>({ baseUrl: apiUrl });
+  const { token } = await getData(api.POST('/auth/login', { body: { role: 'student', code } }));
+  const headers = { Authorization: `Bearer ${token}` };
+  const attempt = await getData(
+    api.POST('/exams/{examId}/start', { headers, params: { path: { examId: exam.id } } }),
+  );
+  if (answers) {
+    await api.POST('/attempts/{attemptId}/submit', {
+      headers,
+      params: { path: { attemptId: attempt.id } },
+      body: {
+        answers: Object.fromEntries(
+          attempt.questions.map(({ id }, index) => [id, answers[index] ?? []]),
+        ),
+        clientTimestamp: attempt.serverTime,
+      },
+    });
+  }
+  return attempt;
 }

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, type Page } from '@playwright/test';
-import { parseISO } from 'date-fns/parseISO';
 
-import { getMonth } from '../../src/utils/dates';
-import { addChild, openChildSwitcher, signInAsParent } from './signIn';
+import type { Schemas } from '../../src/api/types';
+import { apiUrl } from './environment';
+import { createScheduleWriter } from './schedule';
+import { openChildSwitcher, signInAsParent } from './signIn';
+import { createRecordWriter } from './studentRecords';
 import { createTeacher, generatePhone, type TestStudent, type TestTeacher } from './teacher';
 
 export interface Enrolment {
@@ -30,14 +30,12 @@ export async function createLargeFamily(): Promise<Enrolment[]> {
     SUBJECTS.map(async ({ subject, currency, amount, ...times }) => {
       const teacher = await createTeacher({ subject });
       await teacher.api.PATCH('/teacher/profile', { body: { currency } });
-      await teacher.api.PUT('/teacher/slots/{slotId}', {
-        params: { path: { slotId: randomUUID() } },
-        body: { groupId: teacher.groupId, weekday: parseISO(teacher.today).getDay(), ...times },
-      });
+      await createScheduleWriter(teacher).addWeeklyClass(teacher.today, times);
       return Promise.all(
         CHILD_NAMES.map(async (fullName) => {
           const student = await teacher.createStudent({ fullName, parentPhone });
-          await createCharge(teacher, student.id, amount);
+          const records = createRecordWriter(teacher, student.id);
+          await records.addCharge({ period: records.currentMonth, amount, description: 'Classes' });
           return { teacher, student };
         }),
       );
@@ -46,18 +44,36 @@ export async function createLargeFamily(): Promise<Enrolment[]> {
   return enrolmentsBySubject.flat();
 }
 
+/** Links `students` to the next session before the app receives it, which spares 11 forms. */
+async function linkAtNextLogin(page: Page, students: TestStudent[]) {
+  await page.route(`${apiUrl}/auth/login`, async (route) => {
+    const response = await route.fetch();
+    const session: Schemas['SessionResponse'] = await response.json();
+    for (const { id, code } of students) {
+      await page.request.post(`${apiUrl}/auth/children`, {
+        headers: { Authorization: `Bearer ${session.token}` },
+        data: { code },
+        failOnStatusCode: true,
+      });
+      session.studentIds.push(id);
+    }
+    await route.fulfill({ response, json: session });
+  });
+}
+
+/** Signs in with every enrolment linked and the first selected, then opens the family overview. */
 export async function signInAndOpenOverview(page: Page, [first, ...others]: Enrolment[]) {
   if (!first) throw new Error('Expected at least one enrolment.');
+  await linkAtNextLogin(
+    page,
+    others.map(({ student }) => student),
+  );
   await signInAsParent(page, first.student);
-  await addChild(page, ...others.map(({ student }) => student.code));
+  await openOverview(page);
+}
+
+export async function openOverview(page: Page) {
   const sheet = await openChildSwitcher(page);
   await sheet.getByTestId('family-option').click();
   await expect(sheet).toBeHidden();
-}
-
-function createCharge({ api, today }: TestTeacher, studentId: string, amount: string) {
-  return api.PUT('/teacher/charges/{chargeId}', {
-    params: { path: { chargeId: randomUUID() } },
-    body: { studentId, amount, period: getMonth(today), description: 'Classes' },
-  });
 }

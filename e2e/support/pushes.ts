@@ -4,7 +4,8 @@ import { expect, type Page } from '@playwright/test';
 
 import type { NotificationTarget } from '../../src/api/notifications/types';
 import { getDeviceState } from './device';
-import { apiUrl, pushLogPath } from './environment';
+import { pushLogPath } from './environment';
+import { waitForSuccess } from './network';
 
 /** One line of the log that the server's development push sender writes. */
 export interface SentPush {
@@ -34,13 +35,6 @@ export async function waitForPush(
     (await getSentPushes(deviceToken)).find(({ data }) => data.type === type);
   await expect.poll(findPush, { message: `Expected a push of type ${type}.` }).toBeDefined();
   return (await findPush()) as SentPush;
-}
-
-export function waitForSuccess(page: Page, method: string, path: string) {
-  return page.waitForResponse(
-    (response) =>
-      response.ok() && response.request().method() === method && response.url() === apiUrl + path,
-  );
 }
 
 /** Runs `action`, waits for the device registration that it causes, and returns the push token. */

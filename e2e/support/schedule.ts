@@ -4,6 +4,7 @@ import { getDay } from 'date-fns/getDay';
 import { parseISO } from 'date-fns/parseISO';
 
 import { getWeekStart, shiftDate } from '../../src/utils/dates';
+import { createExam } from './exams';
 import type { TestTeacher } from './teacher';
 
 export interface ClassTimes {
@@ -14,7 +15,8 @@ export interface ClassTimes {
 const EVENING: ClassTimes = { startTime: '17:00', endTime: '18:30' };
 
 /** Writes the schedule of the teacher's group through the Teacher API. */
-export function createScheduleWriter({ api, groupId, today }: TestTeacher) {
+export function createScheduleWriter(teacher: TestTeacher) {
+  const { api, groupId, today } = teacher;
   return {
     /** The date `dayOffset` days after the Saturday that starts this week. */
     getDate: (dayOffset: number) => shiftDate(getWeekStart(today), dayOffset),
@@ -44,17 +46,8 @@ export function createScheduleWriter({ api, groupId, today }: TestTeacher) {
     },
 
     async addExam(date: string, title: string) {
-      await api.PUT('/teacher/exams/{examId}', {
-        params: { path: { examId: randomUUID() } },
-        body: {
-          groupId,
-          title,
-          opensAt: `${date}T08:00:00Z`,
-          closesAt: `${date}T18:00:00Z`,
-          durationMin: 30,
-          questions: [{ type: 'text', prompt: 'Solve x² = 9', points: 5 }],
-        },
-      });
+      const opening = { opensAt: `${date}T08:00:00Z`, closesAt: `${date}T18:00:00Z` };
+      await createExam(teacher, { title, ...opening, durationMin: 30 });
     },
   };
 }

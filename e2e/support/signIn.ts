@@ -35,6 +35,18 @@ export function signInAsStudent(page: Page, student: { code: string }) {
   return signIn(page, { code: student.code });
 }
 
+/** Signs out from Home. */
+export async function signOut(page: Page) {
+  const t = await getPageTranslator(page);
+  await page.getByRole('button', { name: t('settings.title') }).click();
+  await page.getByRole('button', { name: t('settings.signOut') }).click();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: t('settings.signOut') })
+    .click();
+  await expect(page.getByRole('button', { name: t('login.signIn') })).toBeVisible();
+}
+
 export async function openTab(page: Page, tabName: keyof TabParamList) {
   await page.getByTestId(`tab-${tabName}`).click();
 }

@@ -14,6 +14,22 @@ export function createRecordWriter({ api, today }: TestTeacher, studentId: strin
     currentMonth: getMonth(today),
     lastMonth: shiftMonth(getMonth(today), -1),
 
+    /** Notifies the student and the parent. */
+    async recordAbsence(date = today) {
+      await api.PUT('/teacher/attendance/{date}', {
+        params: { path: { date } },
+        body: { records: [{ studentId, status: 'absent' }] },
+      });
+    },
+
+    /** Notifies the student and the parent. */
+    async postGrade(title = 'Algebra quiz', date = today) {
+      await api.PUT('/teacher/grades/{gradeId}', {
+        params: { path: { gradeId: randomUUID() } },
+        body: { studentId, kind: 'test', title, date, score: 18, maxScore: 20 },
+      });
+    },
+
     async addAttendance(date: string, record: RecordBody<'AttendanceRecordRequest'>) {
       await api.PUT('/teacher/attendance/{date}', {
         params: { path: { date } },

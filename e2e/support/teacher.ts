@@ -2,21 +2,20 @@ import { execFile } from 'node:child_process';
 import { randomInt, randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 
-import createClient, { type Client } from 'openapi-fetch';
-
-import type { components, paths } from '../../src/generated/api';
+import { createTeacherClient, getData, type TeacherClient } from '../../dev/teacherClient';
+import type { Schemas } from '../../src/api/types';
 import { getZonedDateTime } from '../../src/utils/dates';
 import { apiUrl, serverDirectory, serverEnvironment } from './environment';
 
-const TIME_ZONE = 'Africa/Cairo';
+export const CAIRO = 'Africa/Cairo';
 
-type StudentRequest = components['schemas']['StudentRequest'];
-export type TestStudent = components['schemas']['StudentResponse'];
+type StudentRequest = Schemas['StudentRequest'];
+export type TestStudent = Schemas['StudentResponse'];
 
 export interface TestTeacher {
-  /** Throws unless the response has a 2xx status. */
-  api: Client<paths>;
+  api: TeacherClient;
   groupId: string;
+  timeZone: string;
   today: string;
   createStudent(overrides?: Partial<StudentRequest>): Promise<TestStudent>;
 }
@@ -26,6 +25,7 @@ interface TeacherProfile {
   subject?: string;
   /** Also the WhatsApp number. Null for a teacher without one. */
   phone?: string | null;
+  timeZone?: string;
 }
 
 /** A phone that no other test uses, so that no lockout or linked student is shared. */
@@ -33,9 +33,15 @@ export function generatePhone(): string {
   return `+2010${randomInt(10_000_000, 100_000_000)}`;
 }
 
+/** Cairo, except in its last hour: "today" must not change while a test runs. */
+function getDefaultTimeZone(): string {
+  return getZonedDateTime(Date.now(), CAIRO).time < '23:00' ? CAIRO : 'Atlantic/Reykjavik';
+}
+
 /** Creates a teacher with one group. */
 export async function createTeacher(profile: TeacherProfile = {}): Promise<TestTeacher> {
-  const api = createTeacherClient(await createApiKey(profile));
+  const timeZone = profile.timeZone ?? getDefaultTimeZone();
+  const api = createTeacherClient(apiUrl, await createApiKey(profile, timeZone));
   const groupId = randomUUID();
   await api.PUT('/teacher/groups/{groupId}', {
     params: { path: { groupId } },
@@ -45,40 +51,23 @@ export async function createTeacher(profile: TeacherProfile = {}): Promise<TestT
   return {
     api,
     groupId,
-    today: getZonedDateTime(Date.now(), TIME_ZONE).date,
-    async createStudent(overrides) {
-      const { data } = await api.PUT('/teacher/students/{studentId}', {
-        params: { path: { studentId: randomUUID() } },
-        body: { fullName: 'Omar Hassan', parentPhone: generatePhone(), groupId, ...overrides },
-      });
-      if (!data) throw new Error('PUT /teacher/students returned no body.');
-      return data;
-    },
+    timeZone,
+    today: getZonedDateTime(Date.now(), timeZone).date,
+    createStudent: (overrides) =>
+      getData(
+        api.PUT('/teacher/students/{studentId}', {
+          params: { path: { studentId: randomUUID() } },
+          body: { fullName: 'Omar Hassan', parentPhone: generatePhone(), groupId, ...overrides },
+        }),
+      ),
   };
 }
 
-export function createTeacherClient(apiKey: string): Client<paths> {
-  const api = createClient<paths>({
-    baseUrl: apiUrl,
-    headers: { Authorization: `Bearer ${apiKey}` },
-  });
-  api.use({
-    async onResponse({ request, response }) {
-      if (response.ok) return;
-      throw new Error(
-        `${request.method} ${request.url} returned ${response.status}: ${await response.text()}`,
-      );
-    },
-  });
-  return api;
-}
-
-async function createApiKey({
-  name = 'Mr Ahmed Samir',
-  subject = 'Maths',
-  phone = '+201225550142',
-}: TeacherProfile): Promise<string> {
-  const options = ['--name', name, '--subject', subject, '--time-zone', TIME_ZONE];
+async function createApiKey(
+  { name = 'Mr Ahmed Samir', subject = 'Maths', phone = '+201225550142' }: TeacherProfile,
+  timeZone: string,
+): Promise<string> {
+  const options = ['--name', name, '--subject', subject, '--time-zone', timeZone];
   if (phone) options.push('--phone', phone, '--whatsapp', phone);
   const { stdout } = await promisify(execFile)(
     'poetry',
