@@ -36,10 +36,7 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
-          paths: [
-            { name: 'date-fns', message: 'Import by subpath: the barrel adds 1 MB.' },
-            { name: '@expo/vector-icons', message: 'Import by subpath: the barrel adds 3.7 MB.' },
-          ],
+          paths: [{ name: 'date-fns', message: 'Import by subpath: the barrel adds 1 MB.' }],
           patterns: [{ group: ['**/dev/**'], message: 'Production code never imports dev/.' }],
         },
       ],

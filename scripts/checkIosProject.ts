@@ -49,6 +49,10 @@ test('the app declares English and Arabic', () => {
   assert.deepEqual(readPlist('Info.plist').CFBundleLocalizations, ['en', 'ar']);
 });
 
+test('the app follows the system appearance', () => {
+  assert.equal(readPlist('Info.plist').UIUserInterfaceStyle, 'Automatic');
+});
+
 test('no key overrides the layout direction that the user chose', () => {
   assert.doesNotMatch(readProjectFile('Info.plist'), /ExpoLocalization_\w+RTL/);
 });
