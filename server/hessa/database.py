@@ -101,6 +101,9 @@ def run_after_commit(callback: Callable[[], object]) -> None:
 def commit_transaction() -> None:
     callbacks = db.session.info.pop(AFTER_COMMIT_KEY, [])
     db.session.commit()
+    if callbacks:
+        # A callback's query opens another transaction, and ending that one can fail too.
+        callbacks.append(db.session.commit)
     for callback in callbacks:
         try:
             callback()

@@ -94,8 +94,11 @@ def handle_outage(error: Exception) -> ErrorReturnValue:
 
 def handle_internal_error(error: InternalServerError) -> ErrorReturnValue:
     # A failure in the commit that ends a request arrives here, wrapped by Flask.
-    if isinstance(error.original_exception, DATABASE_OUTAGE_ERRORS):
-        return handle_outage(error.original_exception)
+    cause = error.original_exception
+    if isinstance(cause, DATABASE_OUTAGE_ERRORS) or (
+        isinstance(cause, exc.DBAPIError) and cause.connection_invalidated
+    ):
+        return handle_outage(cause)
     return build_error_response(500, "internal_error", "The server failed to handle the request.")
 
 
