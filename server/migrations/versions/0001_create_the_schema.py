@@ -302,7 +302,8 @@ def upgrade() -> None:
         sa.Column("end_time", sa.Time(), nullable=True),
         sa.Column("reason", sa.Text(), nullable=True),
         sa.CheckConstraint(
-            "(type = 'cancelled' AND slot_id IS NOT NULL AND num_nulls(start_time, end_time) = 2) OR (type = 'makeup' AND slot_id IS NULL AND (start_time < end_time) IS TRUE)",
+            "(type = 'cancelled' AND slot_id IS NOT NULL AND num_nulls(start_time, end_time) = 2)"
+            " OR (type = 'makeup' AND slot_id IS NULL AND (start_time < end_time) IS TRUE)",
             name=op.f("ck_class_exceptions_fields_of_type"),
         ),
         sa.ForeignKeyConstraint(
