@@ -2,25 +2,15 @@ import { expect, test } from '../support/captureFixtures';
 import { createExam, pressButton } from '../support/exams';
 import { openTab, signInAsStudent } from '../support/signIn';
 import { getExamSample } from './examSamples';
-
-const unavailableResponse = {
-  status: 503,
-  json: { code: 'unavailable' },
-  headers: { 'Access-Control-Allow-Origin': '*' },
-};
+import { holdRequests, unavailableResponse } from './holdRequests';
 
 test('an exam list that fails to load', async ({ page, teacher, capture, t }) => {
-  let respond = () => {};
-  const responseAllowed = new Promise<void>((resolve) => (respond = resolve));
-  await page.route('**/students/*/exams', async (route) => {
-    await responseAllowed;
-    await route.fulfill(unavailableResponse);
-  });
+  const failRequests = await holdRequests(page, '**/students/*/exams');
   await signInAsStudent(page, await teacher.createStudent());
   await openTab(page, 'Exams');
   await capture('exams-loading');
 
-  respond();
+  failRequests();
   await expect(page.getByText(t('common.loadFailedTitle'))).toBeVisible();
   await capture('exams-error');
 });

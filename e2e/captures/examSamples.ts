@@ -1,8 +1,4 @@
-import createClient from 'openapi-fetch';
-
-import type { paths } from '../../src/generated/api';
-import { apiUrl } from '../support/environment';
-import type { ExamRequest, TestExam } from '../support/exams';
+import type { ExamRequest } from '../support/exams';
 
 const sampleTexts = {
   en: {
@@ -62,29 +58,4 @@ export function getExamSample(language: keyof typeof sampleTexts) {
     { type: 'text', prompt: text.explain, points: 10 },
   ];
   return { ...text, questions, answers: [['1'], ['0', '2'], ['0'], [text.explanation]] };
-}
-
-/** Starts `exam` as the student would on another phone, and submits `answers` if they are given. */
-export async function takeExam(code: string, exam: TestExam, answers?: string[][]) {
-  const api = createClient<paths>({ baseUrl: apiUrl });
-  const { data: session } = await api.POST('/auth/login', { body: { role: 'student', code } });
-  const headers = { Authorization: `Bearer ${session?.token}` };
-  const { data: attempt } = await api.POST('/exams/{examId}/start', {
-    headers,
-    params: { path: { examId: exam.id } },
-  });
-  if (!attempt) throw new Error(`Exam ${exam.id} did not start.`);
-  if (answers) {
-    await api.POST('/attempts/{attemptId}/submit', {
-      headers,
-      params: { path: { attemptId: attempt.id } },
-      body: {
-        answers: Object.fromEntries(
-          attempt.questions.map(({ id }, index) => [id, answers[index] ?? []]),
-        ),
-        clientTimestamp: attempt.serverTime,
-      },
-    });
-  }
-  return attempt;
 }

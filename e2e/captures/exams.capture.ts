@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/captureFixtures';
-import { createExam, getInstant, MINUTE_MS, pressButton } from '../support/exams';
+import { createExam, getInstant, MINUTE_MS, pressButton, takeExam } from '../support/exams';
 import { openTab, signInAsStudent } from '../support/signIn';
-import { getExamSample, takeExam } from './examSamples';
+import { getExamSample } from './examSamples';
+import { holdRequests } from './holdRequests';
 
 const openRow = (page: Page, title: string) =>
   page.getByRole('button').filter({ hasText: title }).last().click();
@@ -21,7 +22,8 @@ test('exam list and results', async ({ page, teacher, capture, t, language }) =>
   await teacher.api.PATCH('/teacher/profile', { body: { showAnswerKeys: true } });
   await addExam(titles.open);
   await addExam(titles.upcoming, { opensAt: getInstant(1440), closesAt: getInstant(1500) });
-  await addExam(titles.missed, { opensAt: getInstant(-9000), closesAt: getInstant(-8000) });
+  // An exam that closed before the student joined the group is not listed.
+  await addExam(titles.missed, { closesAt: getInstant(0) });
   const graded = await takeExam(student.code, await addExam(titles.graded), answers);
   await teacher.api.PUT('/teacher/attempts/{attemptId}/scores', {
     params: { path: { attemptId: graded.id } },
@@ -35,7 +37,14 @@ test('exam list and results', async ({ page, teacher, capture, t, language }) =>
   await expect(page.getByText(t('exams.awaitingMarking'))).toBeVisible();
   await capture('exams-list');
 
+  const failRequests = await holdRequests(page, '**/attempts/*');
   await openRow(page, titles.awaiting);
+  await capture('exam-result-loading');
+  failRequests();
+  await expect(page.getByText(t('common.loadFailedTitle'))).toBeVisible();
+  await capture('exam-result-error');
+  await page.unrouteAll({ behavior: 'wait' });
+  await pressButton(page, t('common.tryAgain'));
   await expect(page.getByText(explanation)).toBeVisible();
   await capture('exam-result-awaiting');
   await pressButton(page, t('common.back'));

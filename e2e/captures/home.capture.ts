@@ -2,7 +2,9 @@ import { expect, test } from '../support/captureFixtures';
 import { createLargeFamily, signInAndOpenOverview } from '../support/largeFamily';
 import { logins } from '../support/logins';
 import { addChild, openChildSwitcher, signInAsParent, signInAsStudent } from '../support/signIn';
+import { holdRequests, unavailableResponse } from './holdRequests';
 
+const OVERVIEW_URL = '**/family/overview';
 const { students } = logins;
 const FAMILIES = {
   en: [students.omarMaths, students.omarPhysics, students.lailaQuran],
@@ -25,6 +27,8 @@ test('parent home and settings', async ({ page, context, capture, t, language })
 
 test('child switcher and family overview', async ({ page, capture, t, language }) => {
   const [first, second, third] = FAMILIES[language];
+  // The app prefetches the overview as soon as it has a second child.
+  await page.route(OVERVIEW_URL, (route) => route.fulfill(unavailableResponse));
   await signInAsParent(page, first);
   await addChild(page, second.code, third.code);
   const sheet = await openChildSwitcher(page);
@@ -38,9 +42,22 @@ test('child switcher and family overview', async ({ page, capture, t, language }
   await sheet.getByRole('button', { name: t('children.addChild') }).click();
   await capture('switcher-add');
 
+  await sheet.getByRole('button', { name: t('children.add'), exact: true }).click();
+  await expect(sheet.getByText(t('login.codeRequired'))).toBeVisible();
+  await capture('switcher-add-error');
+
   await sheet.getByRole('button', { name: t('common.cancel') }).click();
   await sheet.getByRole('button', { name: t('family.title') }).click();
   await expect(sheet).toBeHidden();
+  await expect(page.getByText(t('common.loadFailedTitle'))).toBeVisible();
+  await capture('family-error');
+
+  await holdRequests(page, OVERVIEW_URL);
+  await page.getByRole('button', { name: t('common.tryAgain') }).click();
+  await capture('family-loading');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.reload();
   await expect(page.getByTestId('family-enrolment')).toHaveCount(3);
   await capture('family');
 });
@@ -73,12 +90,7 @@ for (const [name, student] of [
 }
 
 test('home while loading and after an error', async ({ page, capture, t }) => {
-  let failRequests = () => {};
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await page.route('**/summary', async (route) => {
-    await failure;
-    await route.fulfill({ status: 503, json: { code: 'unavailable' } });
-  });
+  const failRequests = await holdRequests(page, '**/summary');
   await signInAsParent(page, students.omarMaths);
   await capture('home-loading');
 

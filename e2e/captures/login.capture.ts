@@ -7,9 +7,23 @@ test('login', async ({ page, context, capture, t }) => {
   await expect(page.getByText(t('login.help'))).toBeVisible();
   await capture('login');
 
+  await page.getByLabel(t('login.phone')).fill('0501234567');
+  await page.getByRole('button', { name: t('login.signIn') }).click();
+  await expect(page.getByText(t('login.codeRequired'))).toBeVisible();
+  await capture('login-incomplete');
+
   await submitLogin(page, { parentPhone: generatePhone().replace('+20', ''), code: 'ZZ99ZZ' });
   await expect(page.getByText(t('errors.notRecognised'))).toBeVisible();
   await capture('login-not-recognised');
+
+  await page.route(
+    '**/auth/login',
+    (route) => route.fulfill({ status: 429, json: { code: 'locked_out' } }),
+    { times: 1 },
+  );
+  await page.getByRole('button', { name: t('login.signIn') }).click();
+  await expect(page.getByText(t('errors.lockedOut'))).toBeVisible();
+  await capture('login-locked-out');
 
   await context.setOffline(true);
   await submitLogin(page, { code: 'ZZ99ZZ' });

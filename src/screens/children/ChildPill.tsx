@@ -28,7 +28,13 @@ export function ChildPill() {
         style={[styles.pill, { backgroundColor: colors.card }]}
       >
         <StudentAvatar student={student} size={30} />
-        <AppText variant="caption" weight="medium" numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="caption"
+          weight="medium"
+          align="script"
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </AppText>
         <Icon name="chevron-down" size={14} />

@@ -15,7 +15,8 @@ export function AvailableExamsCard({ summary }: { summary: StudentSummary }) {
   const { attempts } = useLocalAttempts();
   if (attempts.length > 0) return <LocalAttemptCards />;
   if (!summary.nextClosingExam) return null;
-  return <ExamCountCard examCount={summary.availableExamCount} {...summary.nextClosingExam} />;
+  const { title, closesAt } = summary.nextClosingExam;
+  return <ExamCountCard examCount={summary.availableExamCount} title={title} closesAt={closesAt} />;
 }
 
 interface ExamCountCardProps {

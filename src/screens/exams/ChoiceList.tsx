@@ -9,7 +9,7 @@ import { radii, spacing } from '../../config/spacing';
 import { useServices } from '../../context/ServicesContext';
 import { useLocale } from '../../hooks/useLocale';
 import { useTheme } from '../../hooks/useTheme';
-import { isolateText, type TextDirection } from '../../utils/bidi';
+import type { TextDirection } from '../../utils/bidi';
 
 const controls = {
   single: { role: 'radio', checkedIcon: 'radio-button-on', uncheckedIcon: 'radio-button-off' },
@@ -60,8 +60,8 @@ export function ChoiceList({ question, direction, answer, onChange }: ChoiceList
               size={24}
               color={isChecked ? 'primary' : 'textSecondary'}
             />
-            <AppText weight="medium" style={[styles.text, { writingDirection: direction }]}>
-              {isolateText(option, direction)}
+            <AppText weight="medium" direction={direction} style={styles.text}>
+              {option}
             </AppText>
           </Touchable>
         );

@@ -42,7 +42,8 @@ export function ExamHeader({ title, deadline }: { title: string; deadline: strin
         align="center"
         numberOfLines={1}
         maxFontSizeMultiplier={1.4}
-        style={[styles.title, { writingDirection: getTextDirection(title) }]}
+        direction={getTextDirection(title)}
+        style={styles.title}
       >
         {title}
       </AppText>

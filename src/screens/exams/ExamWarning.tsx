@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { useServices } from '../../context/ServicesContext';
@@ -20,10 +19,8 @@ export function ExamWarning({ deadline }: { deadline: string }) {
   );
 
   useEffect(() => {
-    if (!isLastMinute) return;
-    haptics.playWarning();
-    AccessibilityInfo.announceForAccessibility(t('exams.taking.lastMinute'));
-  }, [isLastMinute, haptics, t]);
+    if (isLastMinute) haptics.playWarning();
+  }, [isLastMinute, haptics]);
 
   if (isLastMinute) {
     return <Banner tone="danger" icon="alarm" message={t('exams.taking.lastMinute')} />;

@@ -9,6 +9,7 @@ import { Sheet } from '../../components/Sheet';
 import { useExamSync } from '../../context/ExamSyncContext';
 import { useServices } from '../../context/ServicesContext';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { ExamHeader } from './ExamHeader';
 import { ExamWarning } from './ExamWarning';
@@ -30,6 +31,7 @@ export function OpenAttempt({ attempt }: { attempt: LocalAttempt }) {
   const question = attempt.questions[currentIndex];
   const isLastQuestion = currentIndex === attempt.questions.length - 1;
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isLargeText = useIsLargeText();
   useKeepAwake();
 
   function openSheet(content: SheetContent): void {
@@ -61,12 +63,12 @@ export function OpenAttempt({ attempt }: { attempt: LocalAttempt }) {
         label={t('exams.taking.previous')}
         isDisabled={currentIndex === 0}
         onPress={() => showQuestion(currentIndex - 1)}
-        style={styles.previousButton}
+        style={styles.narrowButton}
       />
       <Button
         label={t(isLastQuestion ? 'exams.submit.confirm' : 'exams.taking.next')}
         onPress={() => (isLastQuestion ? openSheet('submit') : showQuestion(currentIndex + 1))}
-        style={styles.nextButton}
+        style={isLargeText ? styles.narrowButton : styles.wideButton}
       />
     </>
   );
@@ -113,6 +115,6 @@ export function OpenAttempt({ attempt }: { attempt: LocalAttempt }) {
 }
 
 const styles = StyleSheet.create({
-  previousButton: { flex: 1 },
-  nextButton: { flex: 2 },
+  narrowButton: { flex: 1 },
+  wideButton: { flex: 2 },
 });

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
-import type { LocalAttempt } from '../../api/exams/localAttempt';
+import { type LocalAttempt, MAX_TEXT_LENGTH } from '../../api/exams/localAttempt';
 import type { Question } from '../../api/exams/types';
 import { AppText } from '../../components/AppText';
 import { TextField } from '../../components/TextField';
@@ -13,8 +13,6 @@ import { getTextDirection } from '../../utils/bidi';
 import { ChoiceList } from './ChoiceList';
 import { SaveStatus } from './SaveStatus';
 
-/** The server's limit. A longer answer would have its submission refused. */
-const MAX_TEXT_LENGTH = 2000;
 const LENGTH_HINT_THRESHOLD = 1800;
 
 interface QuestionPageProps {
@@ -58,11 +56,7 @@ export function QuestionPage({ attempt, question }: QuestionPageProps) {
             t(`exams.taking.instruction.${question.type}`),
           ])}
         </AppText>
-        <AppText
-          role="heading"
-          variant="heading"
-          style={[styles.prompt, { writingDirection: direction }]}
-        >
+        <AppText role="heading" variant="heading" direction={direction} style={styles.prompt}>
           {question.prompt}
         </AppText>
       </View>

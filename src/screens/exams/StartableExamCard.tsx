@@ -18,7 +18,7 @@ export function StartableExamCard({ exam, onStart }: { exam: Exam; onStart: () =
         <Chip
           tone="neutral"
           icon="timer-outline"
-          label={t('exams.list.duration', { minuteCount: exam.durationMin })}
+          label={t('exams.list.duration', { count: exam.durationMin })}
         />
         <Chip
           tone="neutral"

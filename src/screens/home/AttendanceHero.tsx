@@ -13,13 +13,14 @@ import { shiftDate } from '../../utils/dates';
 
 interface AttendanceHeroProps {
   summary: StudentSummary;
+  today: string;
   onPress: () => void;
 }
 
-export function AttendanceHero({ summary, onPress }: AttendanceHeroProps) {
+export function AttendanceHero({ summary, today, onPress }: AttendanceHeroProps) {
   const { t } = useTranslation();
   const { formatMonthName, formatRelativeDay } = useFormat();
-  const { attendance, latestAttendance: latest, month, today } = summary;
+  const { attendance, latestAttendance: latest, month } = summary;
 
   // "Present today" and "Present yesterday" take no preposition, unlike "Present on Saturday".
   const getLatestLabel = ({ status, date }: NonNullable<typeof latest>) =>

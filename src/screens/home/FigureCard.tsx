@@ -27,7 +27,7 @@ export function FigureCard({ icon, tone, title, caption, onPress, children }: Fi
         </AppText>
       </View>
       {children}
-      <AppText variant="label" color="textSecondary" numberOfLines={2}>
+      <AppText variant="label" color="textSecondary" align="script" numberOfLines={2}>
         {caption}
       </AppText>
     </Card>

@@ -18,6 +18,9 @@ import { ChildSwitcher } from '../children/ChildSwitcher';
 import { StudentAvatar } from '../children/StudentAvatar';
 import { NotificationBell } from '../notifications/NotificationBell';
 
+// In its own direction, a truncated name loses its end. The size limit is `StackHeader`'s.
+const singleLineProps = { align: 'script', numberOfLines: 1, maxFontSizeMultiplier: 1.4 } as const;
+
 export function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -39,12 +42,12 @@ export function HomeHeader() {
       )}
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <AppText role="heading" variant="heading" numberOfLines={1} style={styles.text}>
+          <AppText {...singleLineProps} role="heading" variant="heading" style={styles.text}>
             {title}
           </AppText>
           {isParent && <Icon name="chevron-down" size={16} />}
         </View>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        <AppText {...singleLineProps} variant="caption" color="textSecondary">
           {subtitle}
         </AppText>
       </View>

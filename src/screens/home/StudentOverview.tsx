@@ -28,7 +28,7 @@ export function StudentOverview() {
         {(summary) => (
           <>
             {!isParent && <AvailableExamsCard summary={summary} />}
-            <SummaryCards summary={summary} />
+            <SummaryCards summary={summary} fetchedAt={query.dataUpdatedAt} />
           </>
         )}
       </QueryState>

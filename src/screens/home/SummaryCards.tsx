@@ -11,15 +11,22 @@ import { AttendanceHero } from './AttendanceHero';
 import { BalanceCard } from './BalanceCard';
 import { LatestGradeCard } from './LatestGradeCard';
 import { NextClassCard } from './NextClassCard';
+import { useToday } from './useToday';
 
 /** The length of `99999.99`. A longer amount does not fit a half-width card. */
 const MAX_HALF_WIDTH_AMOUNT_LENGTH = 8;
 
-export function SummaryCards({ summary }: { summary: StudentSummary }) {
+interface SummaryCardsProps {
+  summary: StudentSummary;
+  fetchedAt: number;
+}
+
+export function SummaryCards({ summary, fetchedAt }: SummaryCardsProps) {
   const navigation = useNavigation();
   const { role } = useSession();
   const isLargeText = useIsLargeText();
-  const { month, today, latestGrade, balance, nextClass } = summary;
+  const today = useToday(summary.today, fetchedAt);
+  const { month, latestGrade, balance, nextClass } = summary;
   const amountLength = Math.max(balance.remaining.length, balance.credit.length);
   const isSideBySide = !isLargeText && amountLength <= MAX_HALF_WIDTH_AMOUNT_LENGTH;
 
@@ -34,6 +41,7 @@ export function SummaryCards({ summary }: { summary: StudentSummary }) {
     <>
       <AttendanceHero
         summary={summary}
+        today={today}
         onPress={() => openRecords({ screen: 'Attendance', params: { month } })}
       />
       <View style={[styles.figures, isSideBySide && styles.sideBySide]}>

@@ -7,17 +7,14 @@ import type { Role } from '../../api/types';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { TextField } from '../../components/TextField';
 import { spacing } from '../../config/spacing';
 import { useServices } from '../../context/ServicesContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { type Credentials, MAX_CREDENTIAL_LENGTH, useSignIn } from '../../hooks/useSignIn';
+import { type Credentials, useSignIn } from '../../hooks/useSignIn';
 import { CodeField } from './CodeField';
+import { PhoneField } from './PhoneField';
 
 const ROLES: Role[] = ['parent', 'student'];
-const DEFAULT_CALLING_CODE = '+20';
-/** Matches a number with its own calling code, after `+` or `00` in Western or Arabic digits. */
-const INTERNATIONAL_PREFIX = /\+|^\s*[0٠]{2}/;
 
 export function LoginForm({ form }: { form: UseFormReturn<Credentials> }) {
   const { t } = useTranslation();
@@ -56,20 +53,12 @@ export function LoginForm({ form }: { form: UseFormReturn<Credentials> }) {
           name="phone"
           rules={{ required: t('login.phoneRequired') }}
           render={({ field, fieldState }) => (
-            <TextField
+            <PhoneField
               ref={field.ref}
-              label={t('login.phone')}
-              prefix={INTERNATIONAL_PREFIX.test(field.value) ? undefined : DEFAULT_CALLING_CODE}
               value={field.value}
               onChangeText={field.onChange}
               onSubmitEditing={() => form.setFocus('code')}
               error={fieldState.error?.message}
-              isLtr
-              maxLength={MAX_CREDENTIAL_LENGTH}
-              keyboardType="phone-pad"
-              autoComplete="tel"
-              returnKeyType="next"
-              submitBehavior="submit"
             />
           )}
         />

@@ -7,27 +7,33 @@ import { BrandMark } from '../../components/BrandMark';
 import { HeroBackground } from '../../components/HeroBackground';
 import { lightColors } from '../../config/colors';
 import { radii, spacing } from '../../config/spacing';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 
 /** How far the card below reaches into the hero. */
 const CARD_OVERLAP = 36;
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
+/** Hides the brand while the keyboard is open, which leaves room for the whole form. */
 export function LoginHero() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isKeyboardVisible = useIsKeyboardVisible();
 
+  if (isKeyboardVisible) {
+    return <HeroBackground style={[styles.hero, { paddingTop: insets.top + spacing.sm }]} />;
+  }
   return (
     <HeroBackground
-      style={[styles.hero, { paddingTop: insets.top + (isTallWindow ? 48 : spacing.md) }]}
+      style={[styles.hero, { paddingTop: insets.top + (isTallWindow ? 48 : spacing.xs) }]}
     >
       <View style={styles.mark}>
-        <BrandMark size={46} />
+        <BrandMark size={isTallWindow ? 46 : 30} />
       </View>
       <AppText role="heading" variant="display" color="onHero" align="center">
         {t('common.appName')}
       </AppText>
-      <AppText variant="caption" color="onHeroSecondary" align="center">
+      <AppText variant="caption" color="onHeroSecondary" align="center" style={styles.tagline}>
         {t('login.tagline')}
       </AppText>
     </HeroBackground>
@@ -39,7 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginBottom: -CARD_OVERLAP,
     paddingHorizontal: spacing.lg,
-    paddingBottom: CARD_OVERLAP + spacing.xxl,
+    paddingBottom: CARD_OVERLAP,
     borderBottomStartRadius: radii.sheet,
     borderBottomEndRadius: radii.sheet,
   },
@@ -49,4 +55,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.hero,
     backgroundColor: lightColors.card,
   },
+  tagline: { marginBottom: spacing.xxl },
 });

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
@@ -42,35 +42,39 @@ export function LoginScreen({ notice }: { notice?: SignOutNotice }) {
   };
 
   return (
-    <ScrollView
-      automaticallyAdjustKeyboardInsets
-      bounces={false}
-      keyboardShouldPersistTaps="handled"
-      style={{ backgroundColor: colors.background }}
-      contentContainerStyle={[styles.screen, { paddingBottom: insets.bottom + spacing.sm }]}
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { backgroundColor: colors.background }]}
     >
       <StatusBar style="light" />
-      <LoginHero />
-      <View style={styles.content}>
-        <Card style={styles.card}>
-          {notice && !form.formState.isSubmitted && <Banner message={t(`errors.${notice}`)} />}
-          <LoginForm form={form} />
-        </Card>
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('login.help')}
-        </AppText>
-      </View>
-      <TextButton
-        icon="language"
-        label={t(`settings.languages.${otherLanguage}`)}
-        onPress={switchLanguage}
-      />
-    </ScrollView>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.page, { paddingBottom: insets.bottom + spacing.sm }]}
+      >
+        <LoginHero />
+        <View style={styles.content}>
+          <Card style={styles.card}>
+            {notice && !form.formState.isSubmitted && <Banner message={t(`errors.${notice}`)} />}
+            <LoginForm form={form} />
+          </Card>
+          <AppText variant="caption" color="textSecondary" align="center">
+            {t('login.help')}
+          </AppText>
+        </View>
+        <TextButton
+          icon="language"
+          label={t(`settings.languages.${otherLanguage}`)}
+          onPress={switchLanguage}
+        />
+      </ScrollView>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flexGrow: 1 },
+  screen: { flex: 1 },
+  page: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   card: { gap: spacing.lg, padding: spacing.xl, borderRadius: radii.hero },
 });

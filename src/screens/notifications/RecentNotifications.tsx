@@ -5,8 +5,8 @@ import { useRecentNotifications } from '../../hooks/useRecentNotifications';
 import { NotificationRow } from './NotificationRow';
 import { useNotificationTimes } from './useNotificationTimes';
 
-/** Lists the newest notifications of `studentId`, or of every child. Renders nothing if empty. */
-export function RecentNotifications({ studentId }: { studentId?: string }) {
+/** Lists the newest notifications of `studentId`. Renders nothing if there are none. */
+export function RecentNotifications({ studentId }: { studentId: string }) {
   const { t } = useTranslation();
   const { formatAge } = useNotificationTimes();
   const items = useRecentNotifications(studentId);
@@ -14,12 +14,7 @@ export function RecentNotifications({ studentId }: { studentId?: string }) {
   return (
     <ListSection title={t('notifications.recent')}>
       {items.map((item) => (
-        <NotificationRow
-          key={item.id}
-          item={item}
-          hasStudentLabel={studentId === undefined}
-          timeLabel={formatAge(item)}
-        />
+        <NotificationRow key={item.id} item={item} timeLabel={formatAge(item)} />
       ))}
     </ListSection>
   );

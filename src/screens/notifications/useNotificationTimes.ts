@@ -3,7 +3,7 @@ import { minutesToHours } from 'date-fns/minutesToHours';
 import { useTranslation } from 'react-i18next';
 
 import type { InboxItem } from '../../api/notifications/types';
-import { useLinkedStudents } from '../../context/StudentsContext';
+import { useLinkedStudents, useSelectedStudent } from '../../context/StudentsContext';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormat } from '../../hooks/useFormat';
 import { getZonedDateTime, type Instant } from '../../utils/dates';
@@ -13,11 +13,13 @@ export function useNotificationTimes() {
   const { t } = useTranslation();
   const { formatRelativeDay, formatTime } = useFormat();
   const students = useLinkedStudents();
+  const selectedStudent = useSelectedStudent();
   const currentTime = useCurrentTime();
 
   function getTeacherTime(item: InboxItem, instant: Instant) {
-    const student = students.find(({ id }) => id === item.studentId);
-    return getZonedDateTime(instant, student?.teacher.timeZone);
+    // A removed student's items remain until the inbox has been refetched.
+    const student = students.find(({ id }) => id === item.studentId) ?? selectedStudent;
+    return getZonedDateTime(instant, student.teacher.timeZone);
   }
 
   const getDate = (item: InboxItem) => getTeacherTime(item, item.createdAt).date;

@@ -50,7 +50,18 @@ it('marks an answer as incorrect before the correct options are released', async
   await renderResult({ review: [incorrectItem], keysReleaseAt: getInstant(302) });
 
   expect(screen.getByLabelText('Incorrect')).toBeOnTheScreen();
+});
+
+it('says when the correct options will be released', async () => {
+  await renderResult({ review: [incorrectItem], keysReleaseAt: getInstant(302) });
+
   expect(screen.getByText('Correct answers appear 11 Jan, 10:02 PM.')).toBeOnTheScreen();
+});
+
+it("exposes a question's outcome to VoiceOver", async () => {
+  await renderResult({ review: [incorrectItem] });
+
+  expect(screen.getByRole('img', { name: 'Incorrect' })).toBeOnTheScreen();
 });
 
 it('shows the correct options at their release time', async () => {

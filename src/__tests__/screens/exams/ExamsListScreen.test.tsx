@@ -113,6 +113,16 @@ it('explains a start that the server refuses', async () => {
   expect(await screen.findByText('This exam is not open now.')).toBeOnTheScreen();
 });
 
+it("names only the day on Home's card when the exam closes after today", async () => {
+  const nextClosingExam = { id: 'exam-1', title: 'Proofs', closesAt: getInstant(24 * 60) };
+
+  await renderWithProviders(<AvailableExamsCard summary={createSummary({ nextClosingExam })} />, {
+    role: 'student',
+  });
+
+  expect(screen.getByText('Proofs closes tomorrow')).toBeOnTheScreen();
+});
+
 it("opens Exams from Home's card, which names the next exam to close", async () => {
   const nextClosingExam = { id: 'exam-1', title: 'Linear functions', closesAt: getInstant(300) };
   const summary = createSummary({ availableExamCount: 2, nextClosingExam });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import type { FamilyOverview } from '../../../api/types';
-import { pressButton } from '../../support/appActions';
+import { pressButton, returnToForeground, setOnline } from '../../support/appActions';
+import { MINUTE_MS } from '../../support/examFactories';
 import {
   createClass,
   createGrade,
@@ -56,10 +57,11 @@ async function renderOverview(overrides: Partial<FamilyOverview> = {}) {
   };
   fakeApi.on('GET /family/overview', overview);
   fakeApi.on('GET /students/{studentId}/summary', createSummary());
-  await renderApp({ students });
+  const view = await renderApp({ students });
   await pressButton(/Switch child/);
   await pressButton(/All children/);
   await screen.findByText('This month');
+  return view;
 }
 
 it('shows a total for each currency', async () => {
@@ -85,6 +87,16 @@ it('says when there is no class today', async () => {
   await renderOverview();
 
   expect(screen.getByText('No classes today')).toBeOnTheScreen();
+});
+
+it("labels cached classes as yesterday's after a night offline", async () => {
+  const { services } = await renderOverview({ classes: [createFamilyClass({})] });
+  await setOnline(services, false);
+
+  services.clock.shiftWallTime(24 * 60 * MINUTE_MS);
+  await returnToForeground(services);
+
+  expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
 });
 
 it.each<[Partial<FamilyClass>, string]>([

@@ -1,16 +1,19 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import type { Role, StudentSummary } from '../../../api/types';
 import { HomeScreen } from '../../../screens/home/HomeScreen';
-import { pressButton } from '../../support/appActions';
-import { createClass, createGrade, createSummary } from '../../support/factories';
+import { pressButton, returnToForeground, setOnline } from '../../support/appActions';
+import { createClass, createGrade, createSummary, TODAY } from '../../support/factories';
+import { MINUTE_MS } from '../../support/examFactories';
 import { createErrorResponse, fakeApi } from '../../support/fakeApi';
 import { getLastNavigation, renderWithProviders } from '../../support/renderWithProviders';
 
 async function renderHome(overrides: Partial<StudentSummary> = {}, role: Role = 'parent') {
   fakeApi.on('GET /students/{studentId}/summary', createSummary(overrides));
-  await renderWithProviders(<HomeScreen />, { role });
+  const view = await renderWithProviders(<HomeScreen />, { role });
   await screen.findByText('Attendance in January');
+  return view;
 }
 
 it.each([
@@ -33,6 +36,17 @@ it('loads its cards with one request', async () => {
   expect(fakeApi.getRequests('GET /students/{studentId}/summary')).toHaveLength(1);
 });
 
+it('refreshes its cards with one request', async () => {
+  await renderHome();
+  const latestGrade = createGrade({ title: 'Geometry test' });
+  fakeApi.on('GET /students/{studentId}/summary', createSummary({ latestGrade }));
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  await screen.findByText('Geometry test');
+  expect(fakeApi.getRequests('GET /students/{studentId}/summary')).toHaveLength(2);
+});
+
 it('shows no percentage for a month without recorded classes', async () => {
   const attendance = { ...createSummary().attendance, percentage: null, recordedCount: 0 };
 
@@ -45,6 +59,17 @@ it('shows an overpayment as credit', async () => {
   await renderHome({ balance: { remaining: '0.00', credit: '49.70' } });
 
   expect(screen.getByRole('button', { name: /Credit/ })).toHaveTextContent(/49\.70/);
+});
+
+it("labels a cached day's attendance as yesterday's after a night offline", async () => {
+  const latestAttendance = { ...createSummary().latestAttendance!, date: TODAY };
+  const { services } = await renderHome({ latestAttendance });
+  await setOnline(services, false);
+
+  services.clock.shiftWallTime(24 * 60 * MINUTE_MS);
+  await returnToForeground(services);
+
+  expect(screen.getByText('Present yesterday')).toBeOnTheScreen();
 });
 
 it('says that the next class is a make-up', async () => {

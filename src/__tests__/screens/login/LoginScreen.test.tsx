@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
 import { pressButton, setOnline, submitParentLogin } from '../../support/appActions';
@@ -36,7 +37,6 @@ it('sends the phone and the code as typed, for the server to normalise', async (
 
 it('signs a student in with the code alone', async () => {
   await renderApp({ isSignedIn: false });
-  await pressButton('Sign in');
 
   await userEvent.press(screen.getByRole('tab', { name: 'Student' }));
   await userEvent.paste(screen.getByLabelText('Student code'), 'XY34KM');
@@ -44,6 +44,17 @@ it('signs a student in with the code alone', async () => {
 
   await screen.findByText('Omar Hassan');
   expect(getLoginRequests()[0]?.body).toEqual({ role: 'student', code: 'XY34KM' });
+});
+
+it("ignores the phone's validation error after a change to Student", async () => {
+  await renderApp({ isSignedIn: false });
+  await pressButton('Sign in');
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Student' }));
+  await userEvent.paste(screen.getByLabelText('Student code'), 'XY34KM');
+  await pressButton('Sign in');
+
+  expect(await screen.findByText('Omar Hassan')).toBeOnTheScreen();
 });
 
 it('names each empty field and sends nothing', async () => {
@@ -95,13 +106,57 @@ it('sends the same device id with each attempt', async () => {
   expect(secondId).toBe(firstId);
 });
 
-it.each(['+966501234567', '00966501234567'])('hides the +20 prefix for %s', async (phone) => {
+it.each(['+966501234567', '00966501234567', '٠٠٩٦٦٥٠١٢٣٤٥٦٧', '\u202A00966 50 123 4567\u202C'])(
+  'hides the +20 prefix for %s',
+  async (phone) => {
+    await renderApp({ isSignedIn: false });
+    const prefix = screen.getByText('+20');
+
+    await userEvent.paste(screen.getByLabelText('Phone number'), phone);
+
+    expect(prefix).not.toBeOnTheScreen();
+  },
+);
+
+it.each(['0501234567', '٠٥٠١٢٣٤٥٦٧'])('asks for the country code of %s', async (phone) => {
   await renderApp({ isSignedIn: false });
-  const prefix = screen.getByText('+20');
 
   await userEvent.paste(screen.getByLabelText('Phone number'), phone);
 
-  expect(prefix).not.toBeOnTheScreen();
+  expect(screen.getByText(/Not in Egypt/)).toBeOnTheScreen();
+});
+
+it.each(['01112345678', '٠١١١٢٣٤٥٦٧٨', '201112345678', '+966501234567'])(
+  'asks for no country code for %s',
+  async (phone) => {
+    await renderApp({ isSignedIn: false });
+
+    await userEvent.paste(screen.getByLabelText('Phone number'), phone);
+
+    expect(screen.queryByText(/Not in Egypt/)).toBeNull();
+  },
+);
+
+it("translates the phone pad's button", async () => {
+  await renderApp({ isSignedIn: false });
+
+  await pressButton('العربية');
+
+  expect(await screen.findByLabelText('رقم الهاتف')).toHaveProp(
+    'inputAccessoryViewButtonLabel',
+    'التالي',
+  );
+});
+
+it('gives the space of the brand to the keyboard', async () => {
+  await renderApp({ isSignedIn: false });
+  const brand = screen.getByRole('heading', { name: 'Hessa' });
+
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates: { screenY: 400 } }),
+  );
+
+  expect(brand).not.toBeOnTheScreen();
 });
 
 it('switches to Arabic', async () => {

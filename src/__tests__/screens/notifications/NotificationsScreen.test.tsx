@@ -3,6 +3,7 @@ import { SectionList } from 'react-native';
 
 import { getFontFamily } from '../../../config/typography';
 import { NotificationsScreen } from '../../../screens/notifications/NotificationsScreen';
+import { createStudent } from '../../support/factories';
 import { createErrorResponse, fakeApi } from '../../support/fakeApi';
 import {
   createInboxItem,
@@ -63,6 +64,18 @@ it('names the date of attendance only if it was entered on a later day', async (
 
   expect(await screen.findByText(lateEntry.detail)).toBeVisible();
   expect(screen.queryByText(absence.detail)).toBeNull();
+});
+
+it.each([
+  ['grade', 'Maths · Algebra quiz 4'],
+  ['new_exam', 'Omar · Maths'],
+] as const)('identifies the enrolment of a %s item as "%s"', async (type, expectedContext) => {
+  fakeApi.on(INBOX_ROUTE, createInboxPage([createInboxItem({ type, detail: 'Algebra quiz 4' })]));
+  const students = [createStudent(), createStudent({ id: 'student-2' })];
+
+  await renderWithProviders(<NotificationsScreen />, { students });
+
+  expect(await screen.findByText(expectedContext)).toBeVisible();
 });
 
 it('loads the next page at the end of the list', async () => {

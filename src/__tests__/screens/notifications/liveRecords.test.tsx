@@ -25,8 +25,6 @@ import {
 import { renderApp } from '../../support/renderApp';
 import { createWeekSchedule, SCHEDULE_ROUTE } from '../../support/scheduleFactories';
 
-jest.mock('socket.io-client', () => jest.requireActual('../../support/fakeSocket'));
-
 const SUMMARY_ROUTE = 'GET /students/{studentId}/summary';
 const ATTENDANCE_ROUTE = 'GET /students/{studentId}/attendance';
 const GRADES_ROUTE = 'GET /students/{studentId}/grades';
