@@ -25,9 +25,10 @@ export async function prefetchStudent(
 ): Promise<void> {
   const months = [getMonth(today), shiftMonth(getMonth(today), -1)];
   const weekStarts = [getWeekStart(today), getWeekStart(shiftDate(today, 7))];
-  const gradeFilters = [
-    ...GRADE_KINDS.map((kind) => ({ kind })),
-    ...months.map((month) => ({ month })),
+  const gradeQueries = [
+    ...GRADE_KINDS.map((kind) => getGradesQuery(api, id, { kind })),
+    // Monthly Report needs every page of its month.
+    ...months.map((month) => ({ ...getGradesQuery(api, id, { month }), pages: Infinity })),
   ];
 
   // `staleTime` cannot express the age limit, because each launch invalidates every query.
@@ -47,9 +48,6 @@ export async function prefetchStudent(
     ...months.map((month) => prefetchIfOutdated(getAttendanceQuery(api, id, { month }))),
     ...months.map((month) => prefetchIfOutdated(getFeesQuery(api, id, { month }))),
     ...weekStarts.map((weekStart) => prefetchIfOutdated(getScheduleQuery(api, id, { weekStart }))),
-    ...gradeFilters
-      .map((filter) => getGradesQuery(api, id, filter))
-      .filter(isOutdated)
-      .map((query) => queryClient.prefetchInfiniteQuery(query)),
+    ...gradeQueries.filter(isOutdated).map((query) => queryClient.prefetchInfiniteQuery(query)),
   ]);
 }

@@ -24,6 +24,9 @@ interface ReceivedRequest extends Omit<FakeRequest, 'params'> {
 const handlers = new Map<Route, Handler>();
 let receivedRequests: ReceivedRequest[] = [];
 let isReachable = () => true;
+const shutdownController = new AbortController();
+const shutdown = rejectOnAbort(shutdownController.signal);
+shutdown.catch(() => undefined);
 
 /** Replaces `fetch`, so that tests run the app's real client and cache. */
 export const fakeApi = {
@@ -47,11 +50,14 @@ export const fakeApi = {
     isReachable = () => true;
   },
 
+  /** Rejects the unanswered requests, whose timeouts would keep the process alive. */
+  shutDown: () => shutdownController.abort(),
+
   async fetch(input: RequestInfo | URL, init?: RequestInit): Promise<Response> {
     if (!isReachable()) throw new TypeError('Network request failed');
     const request = await parseRequest(new Request(input));
     receivedRequests.push(request);
-    return Promise.race([getResponse(request), rejectOnAbort(init?.signal)]);
+    return Promise.race([getResponse(request), rejectOnAbort(init?.signal), shutdown]);
   },
 };
 

@@ -1,5 +1,6 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
 
+import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -20,6 +21,13 @@ jest.mock('socket.io-client', () => jest.requireActual('./fakeSocket'));
 setUpTests();
 // The cache is written to storage at most once a second, and some tests wait for that write.
 configure({ asyncUtilTimeout: 10_000 });
+// A throttled cache write can be due after a file's last test, and must not keep its worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 beforeEach(async () => {
   fakeApi.reset();
@@ -29,3 +37,4 @@ beforeEach(async () => {
 
 // The library's own cleanup waits before it unmounts, so the app's timers would fire outside `act`.
 afterEach(cleanupAsync);
+afterAll(fakeApi.shutDown);
