@@ -54,6 +54,8 @@ export function GroupedList<Item>({
           section.title ? <SectionTitle title={section.title} /> : null
         }
         renderSectionFooter={() => <View style={styles.sectionFooter} />}
+        // The default renders 10 screens of rows in each direction.
+        windowSize={5}
         stickySectionHeadersEnabled={false}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={emptyState}

@@ -52,7 +52,7 @@ export function ProgressRing({
         <AppText
           weight="semibold"
           color={isOnHero ? 'onHero' : 'text'}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1.1}
           style={{ fontSize, lineHeight: Math.round(fontSize * 1.5) }}
         >
           {formatPercentage(percentage)}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { isConnectionError } from '../api/errors';
 import { spacing } from '../config/spacing';
@@ -54,26 +54,28 @@ export function QueryState<Data>({
       </>
     );
   }
-  if (isOffline) {
+  if (isOffline || query.error) {
+    // With large text, the button would be out of reach in a `Screen` that does not scroll.
     return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="warning"
-        title={t('common.noConnection')}
-        message={offlineMessage ?? t('common.nothingCached')}
-        action={retryAction}
-      />
-    );
-  }
-  if (query.error) {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title={t('common.loadFailedTitle')}
-        message={t('common.loadFailedMessage')}
-        action={retryAction}
-      />
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.failure}>
+        {isOffline ? (
+          <EmptyState
+            icon="cloud-offline-outline"
+            tone="warning"
+            title={t('common.noConnection')}
+            message={offlineMessage ?? t('common.nothingCached')}
+            action={retryAction}
+          />
+        ) : (
+          <EmptyState
+            icon="alert-circle-outline"
+            tone="danger"
+            title={t('common.loadFailedTitle')}
+            message={t('common.loadFailedMessage')}
+            action={retryAction}
+          />
+        )}
+      </ScrollView>
     );
   }
   return (
@@ -94,5 +96,6 @@ function getStaleReason(state: {
 }
 
 const styles = StyleSheet.create({
+  failure: { flexGrow: 1 },
   skeleton: { gap: spacing.md },
 });

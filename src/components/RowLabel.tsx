@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sizes } from '../config/spacing';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText, type AppTextProps } from './AppText';
 
 const emphasizedProps: AppTextProps = { variant: 'heading' };
@@ -14,8 +15,9 @@ interface RowLabelProps {
 
 /** Two short lines at the start of a list row, such as a weekday above its day number. */
 export function RowLabel({ top, bottom, emphasis = 'bottom' }: RowLabelProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.label}>
+    <View style={[styles.label, isLargeText && styles.wide]}>
       <AppText {...(emphasis === 'top' ? emphasizedProps : secondaryProps)}>{top}</AppText>
       <AppText {...(emphasis === 'top' ? secondaryProps : emphasizedProps)} style={styles.bottom}>
         {bottom}
@@ -26,5 +28,6 @@ export function RowLabel({ top, bottom, emphasis = 'bottom' }: RowLabelProps) {
 
 const styles = StyleSheet.create({
   label: { minWidth: sizes.touchTarget, alignItems: 'center' },
+  wide: { minWidth: 64 },
   bottom: { marginTop: -2 },
 });

@@ -31,9 +31,9 @@ export function createValueFormatters(direction: TextDirection, t: TFunction) {
     return t('common.scoreOutOf', { score: formatNumber(score), maxScore: formatNumber(maxScore) });
   }
 
-  /** Groups an Egyptian mobile number. Any other E.164 number is shown ungrouped. */
+  /** Groups an Egyptian mobile number with no-break spaces. Any other number stays ungrouped. */
   function formatPhone(phone: string): string {
-    return isolateText(phone.replace(EGYPTIAN_MOBILE, '$1 $2 $3 $4'), direction);
+    return isolateText(phone.replace(EGYPTIAN_MOBILE, '$1\u00A0$2\u00A0$3\u00A0$4'), direction);
   }
 
   // Hermes has no Intl.ListFormat.

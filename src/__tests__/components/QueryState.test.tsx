@@ -1,4 +1,5 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { ApiError } from '../../api/errors';
 import { AppText } from '../../components/AppText';
@@ -39,6 +40,13 @@ it('retries a failed first read', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(refetch).toHaveBeenCalledTimes(1);
+});
+
+it('lets the user scroll to the retry button', async () => {
+  await renderQueryState({ error: serverError });
+
+  const scrollView = within(screen.UNSAFE_getByType(ScrollView));
+  expect(scrollView.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
 
 it('says that nothing is saved when offline without a cache', async () => {

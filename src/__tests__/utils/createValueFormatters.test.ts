@@ -40,7 +40,7 @@ it('writes a score as words in Arabic', () => {
 });
 
 it.each([
-  ['+201112345678', '+20 111 234 5678'],
+  ['+201112345678', '+20\u00A0111\u00A0234\u00A05678'],
   ['+966512345678', '+966512345678'],
 ])('formats the phone %s as %s', (phone, expected) => {
   expect(english.formatPhone(phone)).toBe(expected);

@@ -10,6 +10,7 @@ import { HeroBackground } from '../../components/HeroBackground';
 import { LightTheme } from '../../components/LightTheme';
 import { radii, spacing } from '../../config/spacing';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStudentPhoto } from '../../hooks/useStudentPhoto';
 
 // The width leaves the quiet zone that scanners need; the height fits the smallest iPhone.
@@ -30,12 +31,13 @@ export function StudentCard({ student, attendanceCode }: StudentCardProps) {
   const { joinDetails } = useFormat();
   const { width, height } = useWindowDimensions();
   const photoUri = useStudentPhoto(student);
+  const isLargeText = useIsLargeText();
   const isLongName = student.fullName.length > MAX_TITLE_LENGTH;
   const qrSize = Math.floor(Math.min(width * QR_WIDTH_RATIO, height * QR_HEIGHT_RATIO));
 
   return (
     <LightTheme>
-      <Card testID="student-card" style={styles.card}>
+      <Card testID="student-card" style={[styles.card, isLargeText && styles.codeFirst]}>
         <HeroBackground style={styles.header}>
           <Avatar name={student.fullName} source={photoUri} size={72} />
           <View accessible style={styles.identity}>
@@ -51,11 +53,10 @@ export function StudentCard({ student, attendanceCode }: StudentCardProps) {
           </View>
         </HeroBackground>
 
-        <View accessible role="img" aria-label={t('card.qrCodeLabel')} style={styles.qrCode}>
-          <QRCode value={attendanceCode} size={qrSize} ecl="Q" />
-        </View>
-
-        <View style={styles.caption}>
+        <View style={styles.body}>
+          <View accessible role="img" aria-label={t('card.qrCodeLabel')} style={styles.qrCode}>
+            <QRCode value={attendanceCode} size={qrSize} ecl="Q" />
+          </View>
           <AppText
             variant="heading"
             align="center"
@@ -76,9 +77,11 @@ export function StudentCard({ student, attendanceCode }: StudentCardProps) {
 
 const styles = StyleSheet.create({
   card: { padding: 0, borderRadius: radii.hero, overflow: 'hidden' },
+  // With large text, the header alone can fill a small screen.
+  codeFirst: { flexDirection: 'column-reverse' },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.xl },
   identity: { flex: 1 },
   qrCode: { alignItems: 'center', paddingTop: spacing.xxxl, paddingBottom: spacing.xl },
-  caption: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
+  body: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
   code: { letterSpacing: 3 },
 });

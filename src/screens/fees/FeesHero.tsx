@@ -9,11 +9,13 @@ import { MoneyText } from '../../components/MoneyText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { spacing } from '../../config/spacing';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getPaidPercentage, isPositiveAmount } from '../../utils/money';
 
 export function FeesHero({ fees }: { fees: FeeStatement }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const isLargeText = useIsLargeText();
   const hasCredit = isPositiveAmount(fees.credit);
 
   return (
@@ -44,7 +46,7 @@ export function FeesHero({ fees }: { fees: FeeStatement }) {
         <Total
           label={t('fees.totalDue')}
           value={formatMoney(fees.totalDue, fees.currency)}
-          isAtEnd
+          isAtEnd={!isLargeText}
         />
       </View>
     </HeroCard>

@@ -1,5 +1,6 @@
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { parseISO } from 'date-fns/parseISO';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,7 +22,7 @@ interface GradeRowProps {
   showsKind?: boolean;
 }
 
-export function GradeRow({ grade, showsKind = false }: GradeRowProps) {
+export const GradeRow = memo(function GradeRow({ grade, showsKind = false }: GradeRowProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate, joinDetails } = useFormat();
@@ -45,7 +46,7 @@ export function GradeRow({ grade, showsKind = false }: GradeRowProps) {
       ) : null}
     </ListRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   note: { marginTop: spacing.xs, paddingStart: spacing.sm, borderStartWidth: 2 },

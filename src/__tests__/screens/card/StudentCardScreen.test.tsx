@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import type { LinkedStudent } from '../../../api/types';
 import { lightColors } from '../../../config/colors';
@@ -39,6 +40,14 @@ it('stays light in dark mode', async () => {
   await renderCard();
 
   expect(screen.getByText(ATTENDANCE_CODE)).toHaveStyle({ color: lightColors.text });
+});
+
+it('shows the code above the name with large text', async () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } });
+
+  await renderCard();
+
+  expect(screen.getByTestId('student-card')).toHaveStyle({ flexDirection: 'column-reverse' });
 });
 
 describe('brightness', () => {
