@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import type { LinkedStudent } from '../../api/types';
-import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { TextButton } from '../../components/TextButton';
 import { useServices } from '../../context/ServicesContext';
@@ -9,13 +8,13 @@ import { useLinkedStudents } from '../../context/StudentsContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useRemoveChild } from '../../hooks/useRemoveChild';
 import { useStudentLabels } from '../../hooks/useStudentLabels';
-import { StudentAvatar } from './StudentAvatar';
+import { StudentRow } from './StudentRow';
 
 export function ChildRemovalList() {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const students = useLinkedStudents();
-  const { getShortLabel, getTeacherLabel } = useStudentLabels();
+  const { getShortLabel } = useStudentLabels();
   const getErrorMessage = useErrorMessage();
   const removal = useRemoveChild();
 
@@ -41,11 +40,9 @@ export function ChildRemovalList() {
   return (
     <ListSection>
       {students.map((student) => (
-        <ListRow
+        <StudentRow
           key={student.id}
-          title={student.fullName}
-          subtitle={getTeacherLabel(student)}
-          leading={<StudentAvatar student={student} />}
+          student={student}
           hasControl
           trailing={
             <TextButton

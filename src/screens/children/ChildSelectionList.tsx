@@ -11,9 +11,8 @@ import { sizes } from '../../config/spacing';
 import { useServices } from '../../context/ServicesContext';
 import { useSessionActions } from '../../context/SessionContext';
 import { useLinkedStudents } from '../../context/StudentsContext';
-import { useStudentLabels } from '../../hooks/useStudentLabels';
 import { useUnreadCounts } from '../../hooks/useUnreadCounts';
-import { StudentAvatar } from './StudentAvatar';
+import { StudentRow } from './StudentRow';
 
 interface ChildSelectionListProps {
   selectedStudentId: string | null;
@@ -26,7 +25,6 @@ export function ChildSelectionList({ selectedStudentId, onSelect }: ChildSelecti
   const { haptics } = useServices();
   const students = useLinkedStudents();
   const unreadCounts = useUnreadCounts();
-  const { getTeacherLabel } = useStudentLabels();
   const { selectStudent, selectFamily } = useSessionActions();
 
   const chooseStudent = (studentId: string) => {
@@ -55,11 +53,9 @@ export function ChildSelectionList({ selectedStudentId, onSelect }: ChildSelecti
         />
       )}
       {students.map((student) => (
-        <ListRow
+        <StudentRow
           key={student.id}
-          title={student.fullName}
-          subtitle={getTeacherLabel(student)}
-          leading={<StudentAvatar student={student} />}
+          student={student}
           trailing={
             <RowStatus
               isSelected={student.id === selectedStudentId}

@@ -19,7 +19,7 @@ import { getItemAppearance } from './notificationAppearance';
 interface NotificationRowProps {
   item: InboxItem;
   timeLabel: string;
-  /** True in a list that mixes enrolments, where each row must identify its own. */
+  /** True in the inbox, which lists the items of every enrolment. */
   hasEnrolmentLabel?: boolean;
 }
 

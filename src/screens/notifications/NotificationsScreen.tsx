@@ -12,7 +12,6 @@ import { ListSkeleton, Skeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import { TextButton } from '../../components/TextButton';
 import { useServices } from '../../context/ServicesContext';
-import { useLinkedStudents } from '../../context/StudentsContext';
 import { useInbox } from '../../hooks/useInbox';
 import { useReadReceipts } from '../../hooks/useReadReceipts';
 import { NotificationRow } from './NotificationRow';
@@ -22,7 +21,6 @@ export function NotificationsScreen() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const query = useInbox();
-  const hasSeveralEnrolments = useLinkedStudents().length > 1;
   const { getDate, formatDay, formatClockTime } = useNotificationTimes();
 
   useEffect(() => () => dropOlderInboxPages(queryClient), [queryClient]);
@@ -60,11 +58,7 @@ export function NotificationsScreen() {
             sections={groupByDay(items)}
             getItemKey={(item) => item.id}
             renderItem={(item) => (
-              <NotificationRow
-                item={item}
-                timeLabel={formatClockTime(item)}
-                hasEnrolmentLabel={hasSeveralEnrolments}
-              />
+              <NotificationRow item={item} timeLabel={formatClockTime(item)} hasEnrolmentLabel />
             )}
             emptyState={
               <EmptyState

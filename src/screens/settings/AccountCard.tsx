@@ -7,15 +7,13 @@ import { sizes } from '../../config/spacing';
 import { useSession } from '../../context/SessionContext';
 import { useSelectedStudent } from '../../context/StudentsContext';
 import { useFormat } from '../../hooks/useFormat';
-import { useStudentLabels } from '../../hooks/useStudentLabels';
-import { StudentAvatar } from '../children/StudentAvatar';
+import { StudentRow } from '../children/StudentRow';
 
 export function AccountCard() {
   const { t } = useTranslation();
   const { role, phone } = useSession();
   const student = useSelectedStudent();
   const { formatPhone } = useFormat();
-  const { getTeacherLabel } = useStudentLabels();
 
   return (
     <ListSection>
@@ -26,11 +24,7 @@ export function AccountCard() {
           leading={<IconTile icon="person" size={sizes.touchTarget} isRound />}
         />
       ) : (
-        <ListRow
-          title={student.fullName}
-          subtitle={getTeacherLabel(student)}
-          leading={<StudentAvatar student={student} />}
-        />
+        <StudentRow student={student} />
       )}
     </ListSection>
   );

@@ -3,7 +3,12 @@ import { screen } from '@testing-library/react-native';
 import type { Attempt, ReviewItem } from '../../../api/exams/types';
 import { ExamResultScreen } from '../../../screens/exams/ExamResultScreen';
 import { advanceTime } from '../../support/examActions';
-import { createGradedAttempt, getInstant, MINUTE_MS } from '../../support/examFactories';
+import {
+  createGradedAttempt,
+  createQuestion,
+  getInstant,
+  MINUTE_MS,
+} from '../../support/examFactories';
 import { setUpExamClock } from '../../support/examSyncHarness';
 import { serveExams } from '../../support/fakeExamServer';
 import { renderWithProviders } from '../../support/renderWithProviders';
@@ -72,6 +77,12 @@ it('shows the correct options at their release time', async () => {
   await advanceTime(MINUTE_MS);
 
   expect(await screen.findByText('Correct: Red and Green')).toBeOnTheScreen();
+});
+
+it('lays out the answer to an Arabic question right to left in the English app', async () => {
+  await renderResult({ questions: [{ ...createQuestion(1), prompt: 'ما ميل المستقيم؟' }] });
+
+  expect(screen.getByText(/No answer/)).toHaveStyle({ writingDirection: 'rtl' });
 });
 
 it('explains that an expired attempt was marked from its saved answers', async () => {
