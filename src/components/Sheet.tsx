@@ -93,7 +93,8 @@ function ModalContainer({ children }: PropsWithChildren) {
 
 function Background({ style }: BottomSheetBackgroundProps) {
   const { colors } = useTheme();
-  return <View style={[style, styles.background, { backgroundColor: colors.background }]} />;
+  const colorStyle = { backgroundColor: colors.background, borderColor: colors.border };
+  return <View style={[style, styles.background, colorStyle]} />;
 }
 
 function Handle() {
@@ -118,7 +119,12 @@ function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
 
 const styles = StyleSheet.create({
   container: { pointerEvents: 'box-none' },
-  background: { borderTopStartRadius: radii.sheet, borderTopEndRadius: radii.sheet },
+  // In the dark theme, only the border separates the sheet from the dimmed screen.
+  background: {
+    borderTopWidth: 1,
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+  },
   handle: {
     width: 40,
     height: 5,
