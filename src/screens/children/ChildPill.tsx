@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     boxShadow: shadows.card,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, alignSelf: 'center' },
 });

@@ -53,7 +53,7 @@ function Result({ attemptId }: { attemptId: string }) {
             renderItem={(question) => (
               <ReviewRow
                 question={question}
-                answer={attempt.answers[question.id] ?? []}
+                answer={attempt.answers[question.id]}
                 review={attempt.review?.find(({ questionId }) => questionId === question.id)}
               />
             )}

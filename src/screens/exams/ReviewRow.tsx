@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,13 +22,17 @@ const appearances: Record<ReviewItem['outcome'], { icon: IconName; tone: Tone }>
 
 interface ReviewRowProps {
   question: Question;
-  answer: string[];
+  answer: string[] | undefined;
   /** Absent while the teacher withholds the review. */
   review: ReviewItem | undefined;
 }
 
 /** Like the question's page, the row has the direction of the prompt, not of the app. */
-export function ReviewRow({ question, answer, review }: ReviewRowProps) {
+export const ReviewRow = memo(function ReviewRow({
+  question,
+  answer = [],
+  review,
+}: ReviewRowProps) {
   const { t } = useTranslation();
   const { formatList } = useFormat();
   const direction = getTextDirection(question.prompt);
@@ -57,7 +62,7 @@ export function ReviewRow({ question, answer, review }: ReviewRowProps) {
       {review && <QuestionScore score={review.score} points={question.points} />}
     </View>
   );
-}
+});
 
 function QuestionScore({ score, points }: { score: number | null; points: number }) {
   const { t } = useTranslation();
