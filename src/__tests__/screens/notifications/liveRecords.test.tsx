@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { returnToForeground, setOnline, signOutFromHome } from '../../support/appActions';
 import {
@@ -38,7 +38,7 @@ function receiveEvent(eventName: string, payload: object) {
 }
 
 async function openTab(tabName: string, loadedText: string | RegExp) {
-  await userEvent.press(screen.getByTestId(`tab-${tabName}`));
+  fireEvent.press(screen.getByTestId(`tab-${tabName}`));
   await screen.findAllByText(loadedText);
 }
 
