@@ -37,7 +37,6 @@ test('login after a deactivation', async ({ page, teacher, capture, t }) => {
   await teacher.api.DELETE('/teacher/students/{studentId}', {
     params: { path: { studentId: student.id } },
   });
-  await page.reload();
   await expect(page.getByText(t('errors.inactive'))).toBeVisible();
   await capture('login-inactive');
 });
