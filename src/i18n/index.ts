@@ -5,8 +5,8 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { isolateText } from '../utils/bidi';
-import { ar } from './locales/ar';
-import { en } from './locales/en';
+import ar from './locales/ar.json';
+import en from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
