@@ -19,6 +19,7 @@ class Notification(Base):
         UniqueConstraint("target_id", "student_id", "type"),
         Index(None, "student_id", "created_at"),
         Index(None, "created_at", postgresql_where=text("needs_push")),
+        Index(None, "student_id", postgresql_where=text("type = 'class_cancelled'")),
         build_choice_constraint("type", NotificationType),
     )
 

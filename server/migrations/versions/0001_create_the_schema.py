@@ -399,6 +399,12 @@ def upgrade() -> None:
             postgresql_where=sa.text("needs_push"),
         )
         batch_op.create_index(
+            batch_op.f("ix_notifications_student_id"),
+            ["student_id"],
+            unique=False,
+            postgresql_where=sa.text("type = 'class_cancelled'"),
+        )
+        batch_op.create_index(
             batch_op.f("ix_notifications_student_id_created_at"),
             ["student_id", "created_at"],
             unique=False,
@@ -487,6 +493,7 @@ def downgrade() -> None:
     op.drop_table("payments")
     with op.batch_alter_table("notifications", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_notifications_student_id_created_at"))
+        batch_op.drop_index(batch_op.f("ix_notifications_student_id"))
         batch_op.drop_index(
             batch_op.f("ix_notifications_created_at"), postgresql_where=sa.text("needs_push")
         )
