@@ -2,6 +2,7 @@ import '@testing-library/react-native/dont-cleanup-after-each';
 
 import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { i18n } from '../../i18n';
@@ -30,6 +31,8 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeEach(async () => {
+  // React Native's own mock reports 200% text, at which screens use their stacked layouts.
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   fakeApi.reset();
   globalThis.fetch = fakeApi.fetch;
   await i18n.changeLanguage('en');
