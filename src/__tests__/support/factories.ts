@@ -1,4 +1,5 @@
 import type { LinkedStudent, Schemas, StudentSummary } from '../../api/types';
+import { createAttendanceRecord } from './recordFactories';
 
 /** A Monday. */
 export const TODAY = '2027-01-11';
@@ -95,14 +96,7 @@ export function createSummary(overrides: Partial<StudentSummary> = {}): StudentS
       attendedCount: 3,
       recordedCount: 4,
     },
-    latestAttendance: {
-      id: 'attendance-1',
-      studentId: 'student-1',
-      date: '2027-01-09',
-      status: 'present',
-      minutesLate: null,
-      recordedAt: '2027-01-09T14:56:00Z',
-    },
+    latestAttendance: createAttendanceRecord(),
     latestGrade: createGrade(),
     balance: { remaining: '200.00', credit: '0.00' },
     nextClass: createClass(),
